@@ -10,12 +10,16 @@ const ADAPTERS = { regex: '/adapters/', message: 'Only index.ts imports src/adap
 const SCREENS = { regex: '^@/screens/', message: 'Only routes and bootstrap import screens.' };
 const STATE = { regex: '^@/state/', message: 'This layer receives its data as arguments.' };
 const USER_INTERFACE = {
-  regex: '^(react|expo|@expo|zustand$|@/(components|constants|design)/)',
+  regex: '^(react|expo|@expo|zustand$|@/(components|design)/)',
   message: 'Domain code must run in Node, without React, React Native or Expo.',
 };
 
 function restrictImports(files, patterns) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
 }
 
 module.exports = defineConfig([

@@ -1,0 +1,5 @@
+export type HapticKind = 'selection' | 'confirmation';
+
+export interface Haptics {
+  play(kind: HapticKind): void;
+}
