@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
+import type { ColorName } from '@/design/tokens';
+import type { Interval } from '@/utils/math';
+
+import { useLayoutSize } from '../useLayoutSize';
+import {
+  type AxisLabel,
+  HORIZONTAL_LABEL_HEIGHT,
+  HorizontalLabels,
+  VerticalLabels,
+} from './AxisLabels';
+import {
+  createPath,
+  createScale,
+  createVerticalAxis,
+  getVerticalExtent,
+  type Lines,
+} from './chartGeometry';
+
+/** Room for the line's width and the cursor's dot at the top and the bottom. */
+const VERTICAL_PADDING = 7;
+const DASH_PATTERN = '5 5';
+
+export interface LineStyle {
+  readonly color: ColorName;
+  readonly isDashed?: boolean;
+}
+
+export interface Series extends LineStyle {
+  readonly lines: Lines;
+}
+
+interface LineChartProps {
+  /** Describes the chart to VoiceOver. */
+  readonly label: string;
+  readonly height: number;
+  readonly series: readonly Series[];
+  readonly xRange: Interval;
+  readonly xLabels: readonly AxisLabel[];
+  /** The vertical extent. By default it fits the series. */
+  readonly yExtent?: Interval;
+  /** The value of a dashed horizontal line, which is drawn if it is within the axis. */
+  readonly referenceY?: number | null;
+  /** Labelled vertical lines. */
+  readonly marks?: readonly AxisLabel[];
+  /** A vertical line with one dot for each series. */
+  readonly cursor?: { readonly x: number; readonly yValues: readonly number[] } | null;
+  /** Covers the plot area, for gestures. */
+  readonly renderOverlay?: (plotWidth: number) => ReactNode;
+}
+
+export function LineChart(props: LineChartProps) {
+  const { label, height, series, xRange, xLabels, referenceY, marks, cursor } = props;
+  const { colors } = useTheme();
+  const [{ width }, handleLayout] = useLayoutSize({ width: 280, height });
+  const axis = createVerticalAxis(
+    props.yExtent ?? getVerticalExtent(series.flatMap(({ lines }) => lines)),
+  );
+  const scaleX = createScale(xRange, 0, width);
+  const scaleY = createScale(axis.range, height - VERTICAL_PADDING, VERTICAL_PADDING);
+  const createRow = (y: number) => `M0 ${scaleY(y)}H${width}`;
+  const createColumn = (x: number) => `M${scaleX(x)} 0V${height}`;
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <VerticalLabels
+        ticks={axis.ticks}
+        scaleY={scaleY}
+        offsetTop={marks ? HORIZONTAL_LABEL_HEIGHT : 0}
+      />
+      <View style={layout.fill}>
+        {marks && <HorizontalLabels labels={marks} scaleX={scaleX} width={width} isEmphasized />}
+        <View onLayout={handleLayout} style={{ height }}>
+          <Svg width={width} height={height} fill="none" style={styles.plot}>
+            <Path d={axis.ticks.map(createRow).join('')} stroke={colors.border} />
+            {typeof referenceY === 'number' && (
+              <Path d={createRow(referenceY)} stroke={colors.controlBorder} strokeDasharray="3 4" />
+            )}
+            {marks && marks.length > 0 && (
+              <Path
+                d={marks.map(({ value }) => createColumn(value)).join('')}
+                stroke={colors.controlBorder}
+                strokeDasharray="2 3"
+              />
+            )}
+            {series.map(({ lines, color, isDashed }, index) => (
+              <Path
+                key={index}
+                testID="chart-line"
+                d={createPath(lines, scaleX, scaleY)}
+                stroke={colors[color]}
+                strokeWidth={2}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+                strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+              />
+            ))}
+            {cursor && <Path d={createColumn(cursor.x)} stroke={colors.textPrimary} />}
+            {cursor?.yValues.map((y, index) => (
+              <Circle
+                key={index}
+                cx={scaleX(cursor.x)}
+                cy={scaleY(y)}
+                r={5}
+                fill={colors.textPrimary}
+                stroke={colors.surface}
+                strokeWidth={2}
+              />
+            ))}
+          </Svg>
+          {props.renderOverlay?.(width)}
+        </View>
+        <HorizontalLabels labels={xLabels} scaleX={scaleX} width={width} />
+      </View>
+    </View>
+  );
+}
+
+/** A sample of a series' line, for its legend. */
+export function LineSwatch({
+  color,
+  isDashed,
+  isShort,
+}: LineStyle & { readonly isShort?: boolean }) {
+  const { colors } = useTheme();
+  const width = isShort ? 9 : 18;
+  return (
+    <Svg width={width} height={4} style={styles.swatch}>
+      <Line
+        x1={1.5}
+        x2={width - 1.5}
+        y1={2}
+        y2={2}
+        stroke={colors[color]}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeDasharray={isDashed ? '4 7' : undefined}
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  plot: { position: 'absolute' },
+  swatch: { flexShrink: 0 },
+});

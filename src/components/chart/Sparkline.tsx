@@ -1,0 +1,42 @@
+import Svg, { Path } from 'react-native-svg';
+
+import type { Point } from '@/analysis/decimate';
+import { useTheme } from '@/design/theme';
+import type { ColorName } from '@/design/tokens';
+import type { Trace } from '@/sessions/trace';
+
+import { createPath, createScale, getVerticalExtent } from './chartGeometry';
+
+const PADDING = 2;
+
+interface SparklineProps {
+  readonly trace: Trace;
+  readonly width?: number;
+  readonly height?: number;
+  readonly color?: ColorName;
+}
+
+function splitAtNulls(trace: Trace): Point[][] {
+  const lines: Point[][] = [[]];
+  trace.forEach((y, x) => (y === null ? lines.push([]) : lines.at(-1)?.push({ x, y })));
+  return lines.filter((line) => line.length > 0);
+}
+
+export function Sparkline({ trace, width = 56, height = 30, color = 'accent' }: SparklineProps) {
+  const { colors } = useTheme();
+  const lines = splitAtNulls(trace);
+  const scaleX = createScale({ min: 0, max: trace.length - 1 }, PADDING, width - PADDING);
+  const scaleY = createScale(getVerticalExtent(lines), height - PADDING, PADDING);
+  return (
+    <Svg aria-hidden width={width} height={height} style={{ flexShrink: 0 }}>
+      <Path
+        d={createPath(lines, scaleX, scaleY)}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
