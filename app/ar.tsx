@@ -1,0 +1,1 @@
+export { ArFieldScreen as default } from '@/screens/arField/ArFieldScreen';

@@ -1,0 +1,1 @@
+export { ScanViewerScreen as default } from '@/screens/scanViewer/ScanViewerScreen';

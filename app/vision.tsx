@@ -1,0 +1,1 @@
+export { VisionScreen as default } from '@/screens/vision/VisionScreen';

@@ -1,0 +1,5 @@
+import { LimitsScreen } from '@/screens/limits/LimitsScreen';
+
+export default function WelcomeRoute() {
+  return <LimitsScreen isFirstLaunch />;
+}

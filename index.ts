@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/adapters/createDeviceServices';
+import { registerApp } from '@/bootstrap/registerApp';
+
+registerApp(createDeviceServices());
