@@ -1,0 +1,5 @@
+import { registerApp } from '@/bootstrap/registerApp';
+
+import { startPreview } from './preview/startPreview';
+
+void startPreview().then(registerApp);
