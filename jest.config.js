@@ -1,13 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
 
-module.exports = {
+const sharedConfig = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
-  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
-  // The first rendered test of a worker also pays for transforming React Native.
-  testTimeout: 120_000,
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(three|@shopify/flash-list|'),
   ),
@@ -19,4 +14,18 @@ module.exports = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+};
+
+module.exports = {
+  // The first rendered test of a worker also pays for transforming React Native.
+  testTimeout: 240_000,
+  projects: [
+    { ...sharedConfig, displayName: 'unit', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'rendered',
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpRenderedTests.ts'],
+    },
+  ],
 };

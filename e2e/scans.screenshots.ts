@@ -1,0 +1,57 @@
+import { captureState } from './captureState';
+
+async function scan(app, durationMs) {
+  await app.advance(1500);
+  await app.press('Start');
+  await app.advance(durationMs);
+}
+
+const scanWithTracking = (tracking) => async (app) => {
+  await scan(app, 9500);
+  await app.run(({ device }, value) => (device.arPose.tracking = value), tracking);
+  await app.advance(300);
+};
+
+async function openScan(app, name) {
+  await app.press('AR scans', 'radio');
+  await app.press(name);
+}
+
+captureState('ar-permission', '/ar', 'empty');
+captureState('ar-denied', '/ar', 'camera-denied');
+captureState('ar-unsupported', '/ar', 'ar-unsupported');
+captureState('ar-calibrating', '/ar', 'camera-granted', (app) => app.advance(300));
+captureState('ar-ready', '/ar', 'camera-granted', (app) => app.advance(1500));
+captureState('ar-below-threshold', '/ar', 'camera-granted', (app) => scan(app, 300));
+captureState('ar-scanning', '/ar', 'camera-granted', (app) => scan(app, 30_000));
+captureState('ar-paused', '/ar', 'camera-granted', async (app) => {
+  await scan(app, 19_500);
+  await app.press('Pause');
+});
+captureState('ar-limited', '/ar', 'camera-granted', scanWithTracking('limited'));
+captureState('ar-lost', '/ar', 'camera-granted', scanWithTracking('notAvailable'));
+captureState('ar-disk-full', '/ar', 'camera-granted', async (app) => {
+  await scan(app, 6000);
+  await app.run(({ device }) => (device.disk.freeByteCount = 0));
+  await app.advance(3500);
+});
+captureState('ar-failed', '/ar', 'camera-granted', async (app) => {
+  await scan(app, 6000);
+  await app.run(({ device }) => device.arPose.failSession());
+  await app.advance(100);
+});
+
+captureState('scans-empty', '/sessions', 'empty', (app) => app.press('AR scans', 'radio'));
+captureState('scans', '/sessions', 'unusual-library,library', (app) =>
+  app.press('AR scans', 'radio'),
+);
+captureState('scan-3d', '/sessions', 'library', (app) => openScan(app, /^Speaker magnet/));
+captureState('scan-front-selected', '/sessions', 'library', async (app) => {
+  await openScan(app, /^Speaker magnet/);
+  await app.press('Front', 'radio');
+  await app.page.getByRole('img', { name: /^Point cloud/ }).tap();
+});
+captureState('scan-top-long-name', '/sessions', 'unusual-library', async (app) => {
+  await openScan(app, /^Behind the bookshelf/);
+  await app.press('Top', 'radio');
+});
