@@ -116,12 +116,13 @@ export class Catalog<Item extends Entry> {
     if (this.getEntry(id)?.state === 'recording') {
       throw new Error(`Entry ${id} cannot be deleted while its state is "recording".`);
     }
-    this.discard(id);
+    this.deleteFiles(id);
+    this.replaceEntry(id, null);
   }
 
-  /** Deletes an entry in any state. */
+  /** Removes an entry that is being recorded. The next launch finds any files that remain. */
   discard(id: string): void {
-    this.deleteFiles(id);
+    tryRun(() => this.deleteFiles(id));
     this.replaceEntry(id, null);
   }
 
@@ -134,9 +135,11 @@ export class Catalog<Item extends Entry> {
 
   private finalizeFiles(entry: Item, endReason: EndReason): Item | null {
     const finalEntry = this.entryFiles.measure(entry, endReason);
-    if (finalEntry === null) this.deleteFiles(entry.id);
-    // If the disk is full, the next launch measures the CSV again.
-    else tryRun(() => this.writeMetadata(finalEntry));
+    // If this fails, as on a full disk, the next launch measures the CSV again.
+    tryRun(() => {
+      if (finalEntry === null) this.deleteFiles(entry.id);
+      else this.writeMetadata(finalEntry);
+    });
     return finalEntry;
   }
 
@@ -146,9 +149,10 @@ export class Catalog<Item extends Entry> {
   }
 
   private deleteFiles(id: string): void {
+    const isMarked = tryRun(() => this.markDirty(id));
     this.entryFiles.delete(id);
-    // Deleting must work on a full disk, where the marker cannot be created.
-    tryRun(() => this.markDirty(id));
+    // A full disk has space for the marker only after the deletion.
+    if (!isMarked) tryRun(() => this.markDirty(id));
   }
 
   private markDirty(id: string): void {
@@ -166,9 +170,10 @@ export class Catalog<Item extends Entry> {
 
   private async readIndex(): Promise<Map<string, Item>> {
     const index = await readStoredValue(this.services, this.format.directory, indexSchema);
-    const entries = (index?.entries ?? []).flatMap(
-      (value) => this.format.schema.safeParse(value).data ?? [],
-    );
+    const entries = (index?.entries ?? [])
+      .flatMap((value) => this.format.schema.safeParse(value).data ?? [])
+      // Recovery overwrites the metadata, so it must never start from a stale copy.
+      .filter(({ state }) => state !== 'recording');
     return new Map(entries.map((entry) => [entry.id, entry]));
   }
 
