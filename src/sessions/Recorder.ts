@@ -36,6 +36,7 @@ interface Recording {
   lastBaseline: Baseline | null;
   lastMarker: Marker | null;
   backgroundTimeMs: number | null;
+  isStopping: boolean;
 }
 
 /** Writes every reading to a session's CSV, on any screen, until it is stopped. */
@@ -70,8 +71,10 @@ export class Recorder {
   /** Returns the session, or `null` if it had no rows or nothing was being recorded. */
   stop(endReason: EndReason = 'user'): Session | null {
     const { recording } = this;
-    if (recording === null) return null;
-    // Removing the last listener delivers the buffered samples, which belong to this recording.
+    if (recording === null || recording.isStopping) return null;
+    // Removing the last listener delivers the buffered samples, which belong to this recording,
+    // and a snapshot. Either can call `stop` again.
+    recording.isStopping = true;
     recording.subscription.remove();
     this.recording = null;
     const session = recording.writer.close(endReason);
@@ -116,15 +119,14 @@ export class Recorder {
       lastBaseline: null,
       lastMarker: null,
       backgroundTimeMs: null,
+      isStopping: false,
     };
     this.publishProgress();
   }
 
   private addReading(reading: Reading): void {
     const { recording } = this;
-    if (recording === null || reading.timestampMs - recording.startTimeMs >= MAXIMUM_DURATION_MS) {
-      return;
-    }
+    if (recording === null) return;
     const { baseline } = reading;
     recording.writer.addRow(formatSessionRow(reading), baseline?.magnitude);
     if (baseline === null || baseline === recording.lastBaseline) return;

@@ -21,7 +21,7 @@ const MAXIMUM_RECORDS_WITHOUT_PARENT = 64;
 const MAXIMUM_ROW_BYTE_LENGTH = 200;
 
 function isRecord(span: Span): span is SummaryRecord {
-  return span.rowCount > 1;
+  return 'level' in span;
 }
 
 /**
@@ -78,7 +78,9 @@ export class SessionReader {
 
   /** Returns the row of `span` whose child scores lowest at each level, such as its maximum. */
   findRow(span: Span, getScore: (span: Span) => number): Span {
-    const children = isRecord(span) ? this.readChildren(span, span) : [];
+    if (span.rowCount === 1) return span;
+    // Only `total` has several rows without being a record.
+    const children = isRecord(span) ? this.readChildren(span, span) : this.roots;
     const child = findMinimum(children, getScore);
     return child === undefined ? span : this.findRow(child, getScore);
   }

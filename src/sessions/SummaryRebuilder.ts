@@ -5,6 +5,7 @@ import type { Catalog } from '@/storage/Catalog';
 import { findLineBoundary, readChunks } from '@/storage/textFiles';
 
 import type { Session } from './Session';
+import { SESSION_CSV_HEADER } from './sessionCsv';
 import { getSummaryPaths } from './summaryFile';
 import { SummaryWriter } from './SummaryWriter';
 
@@ -49,7 +50,8 @@ export class SummaryRebuilder {
     const { documents, clock } = this.services;
     const { filePath } = session;
     const byteLength = findLineBoundary(documents, filePath, documents.getByteLength(filePath));
-    if (byteLength === 0) return false;
+    // Without a row, `finalize` would delete the session.
+    if (byteLength <= SESSION_CSV_HEADER.length) return false;
 
     getSummaryPaths(id).forEach((path) => documents.deleteFile(path));
     const writer = new SummaryWriter(documents, id);

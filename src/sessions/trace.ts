@@ -15,7 +15,8 @@ export function createTrace(reader: SessionReader, total: Span): Trace {
   const mean = getMeanMagnitude(total);
   const trace = new Array<number | null>(columnCount).fill(null);
 
-  for (const span of reader.readSpans({ min: total.startMs, max: total.endMs }, columnMs)) {
+  // The middles of longer spans could skip a column, which would look like a gap.
+  for (const span of reader.readSpans({ min: total.startMs, max: total.endMs }, columnMs / 2)) {
     const position = Math.floor((getMiddleMs(span) - total.startMs) / columnMs);
     const column = clamp(position, 0, columnCount - 1);
     for (const value of [span.minMagnitude, span.maxMagnitude]) {
