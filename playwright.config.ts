@@ -28,8 +28,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
     url: `${BASE_URL}/status`,
-    env: { BROWSER: 'none' },
-    reuseExistingServer: !process.env.CI,
+    // CI turns off Fast Refresh, whose indicator would appear in screenshots.
+    env: { BROWSER: 'none', CI: 'true' },
     timeout: 120_000,
   },
 });

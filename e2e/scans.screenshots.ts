@@ -7,7 +7,7 @@ async function scan(app, durationMs) {
 }
 
 const scanWithTracking = (tracking) => async (app) => {
-  await scan(app, 9500);
+  await scan(app, 10_500);
   await app.run(({ device }, value) => (device.arPose.tracking = value), tracking);
   await app.advance(300);
 };
@@ -23,15 +23,15 @@ captureState('ar-unsupported', '/ar', 'ar-unsupported');
 captureState('ar-calibrating', '/ar', 'camera-granted', (app) => app.advance(300));
 captureState('ar-ready', '/ar', 'camera-granted', (app) => app.advance(1500));
 captureState('ar-below-threshold', '/ar', 'camera-granted', (app) => scan(app, 300));
-captureState('ar-scanning', '/ar', 'camera-granted', (app) => scan(app, 30_000));
+captureState('ar-scanning', '/ar', 'camera-granted', (app) => scan(app, 32_500));
 captureState('ar-paused', '/ar', 'camera-granted', async (app) => {
-  await scan(app, 19_500);
+  await scan(app, 21_500);
   await app.press('Pause');
 });
 captureState('ar-limited', '/ar', 'camera-granted', scanWithTracking('limited'));
 captureState('ar-lost', '/ar', 'camera-granted', scanWithTracking('notAvailable'));
 captureState('ar-disk-full', '/ar', 'camera-granted', async (app) => {
-  await scan(app, 6000);
+  await scan(app, 7500);
   await app.run(({ device }) => (device.disk.freeByteCount = 0));
   await app.advance(3500);
 });

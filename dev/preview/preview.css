@@ -80,3 +80,32 @@
   text-decoration: none;
   cursor: pointer;
 }
+
+/* On the phone, sliders and switches are native. These rules give the web ones the same thumb. */
+[role='slider'] [role='slider'] > div:nth-child(2) {
+  width: 28px !important;
+  height: 28px !important;
+  border-radius: 50% !important;
+  box-shadow:
+    0 0 0 0.5px #0002,
+    0 2px 6px #0003;
+}
+
+div:has(> input[role='switch']) {
+  scale: 1.3;
+  margin-inline: 6px;
+}
+
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 24px !important;
+  border-radius: 12px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  translate: 2px;
+  background: #fff !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  translate: -2px;
+}

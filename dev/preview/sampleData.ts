@@ -37,10 +37,11 @@ class SampleRun {
   }
 
   startRecording(name: string, signal: Signal): void {
-    const startSeconds = this.device.clock.getUptimeSeconds();
+    const { clock, magnetSource } = this.device;
+    clock.skip(MINUTE_MS);
+    const startSeconds = clock.getUptimeSeconds();
     const addNoise = createNoise(name.length);
-    this.device.magnetSource.getField = (seconds) =>
-      addNoise(getScaledField(signal(seconds - startSeconds)));
+    magnetSource.getField = (seconds) => addNoise(getScaledField(signal(seconds - startSeconds)));
     this.stores.recorder.start(name);
   }
 
@@ -48,9 +49,7 @@ class SampleRun {
   record(name: string, signal: Signal, seconds: number): string {
     this.startRecording(name, signal);
     this.device.clock.advance(seconds * 1000);
-    const id = this.stores.recorder.stop()?.id ?? '';
-    this.device.clock.skip(MINUTE_MS);
-    return id;
+    return this.stores.recorder.stop()?.id ?? '';
   }
 
   recordDistanceTable(name: string, distancesCm: readonly number[]): void {
@@ -95,11 +94,11 @@ export async function recordSampleLibrary(device: FakeDevice): Promise<FakeDevic
   killedRun.device.clock.advance(48_500);
 
   const run = await SampleRun.launch(killedRun.device, 20 * MINUTE_MS);
-  run.scan('Speaker magnet', SCAN_PATH_SECONDS);
   run.recordDistanceTable('Magnet and ruler', [20, 15, 10, 7, 5]);
   run.record('Hallway wall', createWallPass(0.2, 0.8), 12.4);
   run.record('Hallway wall, pass 2', createWallPass(-0.25, 0.9), 11.6);
   run.record('Hallway wall, pass 3', createWallPass(0, 1), 12);
+  run.scan('Speaker magnet', SCAN_PATH_SECONDS);
   return finishRuns(run);
 }
 
@@ -119,8 +118,8 @@ export async function recordUnusualLibrary(device: FakeDevice): Promise<FakeDevi
   run.device.suspend(4000);
   run.device.clock.advance(3000);
   run.stores.recorder.stop();
-  const longName = 'Neodymium magnet held against the back of the phone, north up';
-  run.record(longName.slice(0, 60), (seconds) => 2600 + 40 * Math.sin(seconds), 12);
+  const longName = 'Neodymium magnet held against the back of the case, north up';
+  run.record(longName, (seconds) => 2600 + 40 * Math.sin(seconds), 12);
   return finishRuns(run);
 }
 

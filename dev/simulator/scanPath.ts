@@ -1,13 +1,13 @@
 import type { Position } from '@/services/ArPose';
 
 const SPEED_M_PER_SECOND = 0.5;
-const STEP_SECONDS = 0.5;
+const STEP_SECONDS = 0.25;
 const VIEWING_SECONDS = 2.5;
-const VIEWING_POSITION = { x: 0.12, y: 0, z: 1.25 };
+const VIEWING_POSITION = { x: 0, y: 0, z: 1.3 };
 const ROW_COUNT = 12;
 const ROWS_PER_STAGE = 4;
 const ROW_SPACING_M = 0.055;
-const HALF_WIDTH_M = 0.38;
+const HALF_WIDTH_M = 0.46;
 
 interface Waypoint {
   readonly position: Position;

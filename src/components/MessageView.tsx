@@ -20,7 +20,7 @@ export function MessageView({ illustration, title, message, children }: MessageV
     <View style={[layout.centered, styles.container]}>
       {illustration}
       <View style={[layout.stack, styles.text]}>
-        <AppText role="heading" variant="section" style={layout.centeredText}>
+        <AppText role="heading" variant="title" style={layout.centeredText}>
           {title}
         </AppText>
         <AppText color="textSecondary" style={layout.centeredText}>

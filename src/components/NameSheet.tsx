@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.small,
     borderWidth: 1.5,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,

@@ -1,18 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
+import { COMMON_TEXT } from '@/constants/commonText';
 import { SPACING, type TextVariant } from '@/design/tokens';
+import { formatNumber } from '@/utils/format';
 
 import { AppText, Caption } from './AppText';
 
+/** One decimal, or none from 1,000, so that a field value never exceeds five digits' width. */
+export function formatCompactNumber(value: number | null | undefined): string {
+  return formatNumber(value, Math.abs(value ?? 0) < 999.95 ? 1 : 0);
+}
+
 interface QuantityProps {
-  readonly value: string;
-  readonly unit: string;
+  readonly valueUt: number | null | undefined;
   readonly variant: TextVariant;
   readonly unitVariant?: TextVariant;
 }
 
-/** A number with a smaller unit on the same baseline. */
-export function Quantity({ value, unit, variant, unitVariant = 'caption' }: QuantityProps) {
+/** A field value with a smaller unit on the same baseline. */
+export function Quantity({ valueUt, variant, unitVariant = 'caption' }: QuantityProps) {
   return (
     <View style={styles.quantity}>
       <AppText
@@ -23,10 +29,10 @@ export function Quantity({ value, unit, variant, unitVariant = 'caption' }: Quan
         adjustsFontSizeToFit
         style={styles.value}
       >
-        {value}
+        {formatCompactNumber(valueUt)}
       </AppText>
       <AppText variant={unitVariant} color="textSecondary" isCompact>
-        {unit}
+        {COMMON_TEXT.microtesla}
       </AppText>
     </View>
   );

@@ -20,6 +20,8 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onDismiss, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The card's own margin and padding already clear most of the home indicator.
+  const bottomMargin = Math.max(0, insets.bottom - SPACING.xl);
   return (
     <Animated.View
       aria-modal
@@ -31,7 +33,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps) {
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, so the card needs that margin only without it.
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={-bottomMargin}
         style={layout.fill}
       >
         <Pressable
@@ -51,7 +53,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps) {
             {children}
           </ScrollView>
         </Card>
-        <View style={{ height: insets.bottom }} />
+        <View style={{ height: bottomMargin }} />
       </KeyboardAvoidingView>
     </Animated.View>
   );

@@ -46,9 +46,9 @@ export function StepSlider(props: StepSliderProps) {
           step={1}
           tapToSeek
           onValueChange={selectIndex}
-          minimumTrackTintColor={colors.accent}
+          minimumTrackTintColor={colors.textPrimary}
           maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.accent}
+          thumbTintColor={colors.onFill}
           style={styles.slider}
         />
         {formatTick && (

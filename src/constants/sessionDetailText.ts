@@ -1,12 +1,15 @@
 import type { Marker } from '@/sessions/markers';
 import { formatCount, formatNumber } from '@/utils/format';
 
+import { COMMON_TEXT } from './commonText';
+
 export const SESSION_DETAIL_TEXT = {
   chartMode: 'Chart',
   chartModes: { magnitude: '|B|', components: 'X Y Z', spectrum: 'Spectrum' },
   axes: { bx: 'X', by: 'Y', bz: 'Z' },
   describeChart: (start: string, end: string) => `Field from ${start} to ${end}`,
-  describeCursorTime: (offset: string) => `at ${offset}`,
+  describeCursor: (valuesUt: readonly number[], offset: string) =>
+    `${valuesUt.map((valueUt) => COMMON_TEXT.speakMicrotesla(valueUt)).join(', ')} at ${offset}`,
   describeWindow: (start: string, end: string) => `Spectrum of ${start} to ${end}`,
   gestureHint: 'Drag to read, pinch to zoom',
   spectrumHint: 'Zoom in to choose the part',

@@ -17,7 +17,7 @@ export const SPECTRUM_TEXT = {
   formatFrequency,
   describeBin: ({ frequencyHz, amplitudeUt }: SpectrumBin) =>
     `${formatMicrotesla(amplitudeUt, 2)} at ${formatFrequency(frequencyHz, 1)}`,
-  labelMains: (mainsHz: number) => `${mainsHz} Hz mains`,
+  labelMains: (mainsHz: number) => `Mains ${mainsHz}`,
   describeChart: ({ frequencyHz, amplitudeUt }: SpectrumBin) =>
     `Spectrum. Strongest at ${formatNumber(frequencyHz, 1)} hertz, ${formatNumber(amplitudeUt, 2)} microtesla`,
   describeMains: (sampleRateHz: number, aliases: readonly MainsAlias[]) =>

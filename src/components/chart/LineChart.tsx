@@ -8,13 +8,9 @@ import type { ColorName } from '@/design/tokens';
 import type { Interval } from '@/utils/math';
 
 import { useLayoutSize } from '../useLayoutSize';
+import { HorizontalLabels, VerticalLabels } from './AxisLabels';
 import {
   type AxisLabel,
-  HORIZONTAL_LABEL_HEIGHT,
-  HorizontalLabels,
-  VerticalLabels,
-} from './AxisLabels';
-import {
   createPath,
   createScale,
   createVerticalAxis,
@@ -48,6 +44,8 @@ interface LineChartProps {
   readonly referenceY?: number | null;
   /** Labelled vertical lines. */
   readonly marks?: readonly AxisLabel[];
+  /** Shown in the row of the marks' labels. */
+  readonly yUnit?: string;
   /** A vertical line with one dot for each series. */
   readonly cursor?: { readonly x: number; readonly yValues: readonly number[] } | null;
   /** Covers the plot area, for gestures. */
@@ -58,9 +56,8 @@ export function LineChart(props: LineChartProps) {
   const { label, height, series, xRange, xLabels, referenceY, marks, cursor } = props;
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize({ width: 280, height });
-  const axis = createVerticalAxis(
-    props.yExtent ?? getVerticalExtent(series.flatMap(({ lines }) => lines)),
-  );
+  const lines = series.flatMap((item) => item.lines);
+  const axis = createVerticalAxis(props.yExtent ?? getVerticalExtent(lines));
   const scaleX = createScale(xRange, 0, width);
   const scaleY = createScale(axis.range, height - VERTICAL_PADDING, VERTICAL_PADDING);
   const createRow = (y: number) => `M0 ${scaleY(y)}H${width}`;
@@ -69,9 +66,9 @@ export function LineChart(props: LineChartProps) {
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <VerticalLabels
-        ticks={axis.ticks}
+        ticks={lines.length > 0 ? axis.ticks : []}
         scaleY={scaleY}
-        offsetTop={marks ? HORIZONTAL_LABEL_HEIGHT : 0}
+        heading={marks && (props.yUnit ?? '')}
       />
       <View style={layout.fill}>
         {marks && <HorizontalLabels labels={marks} scaleX={scaleX} width={width} isEmphasized />}
@@ -88,16 +85,16 @@ export function LineChart(props: LineChartProps) {
                 strokeDasharray="2 3"
               />
             )}
-            {series.map(({ lines, color, isDashed }, index) => (
+            {series.map((item, index) => (
               <Path
                 key={index}
                 testID="chart-line"
-                d={createPath(lines, scaleX, scaleY)}
-                stroke={colors[color]}
+                d={createPath(item.lines, scaleX, scaleY)}
+                stroke={colors[item.color]}
                 strokeWidth={2}
                 strokeLinecap="round"
                 strokeLinejoin="round"
-                strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+                strokeDasharray={item.isDashed ? DASH_PATTERN : undefined}
               />
             ))}
             {cursor && <Path d={createColumn(cursor.x)} stroke={colors.textPrimary} />}

@@ -8,6 +8,8 @@ import type { Trace } from '@/sessions/trace';
 import { createPath, createScale, getVerticalExtent } from './chartGeometry';
 
 const PADDING = 2;
+/** A trace holds extremes, so its noise is larger than a chart's. */
+const MINIMUM_SPAN_UT = 6;
 
 interface SparklineProps {
   readonly trace: Trace;
@@ -26,7 +28,7 @@ export function Sparkline({ trace, width = 56, height = 30, color = 'accent' }: 
   const { colors } = useTheme();
   const lines = splitAtNulls(trace);
   const scaleX = createScale({ min: 0, max: trace.length - 1 }, PADDING, width - PADDING);
-  const scaleY = createScale(getVerticalExtent(lines), height - PADDING, PADDING);
+  const scaleY = createScale(getVerticalExtent(lines, MINIMUM_SPAN_UT), height - PADDING, PADDING);
   return (
     <Svg aria-hidden width={width} height={height} style={{ flexShrink: 0 }}>
       <Path

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { getMainsAliases } from '@/analysis/mains';
 import type { Spectrum } from '@/analysis/spectrum';
+import { COMMON_TEXT } from '@/constants/commonText';
 import { SPECTRUM_TEXT } from '@/constants/spectrumText';
 import { layout } from '@/design/layout';
 import { computeExtent, getRoundStep } from '@/utils/math';
@@ -57,6 +58,7 @@ export function SpectrumChart({ spectrum, emptyMessage, totalHeight }: SpectrumC
       }))}
       yExtent={{ min: 0, max: Math.max(MINIMUM_AMPLITUDE_UT, largestUt) }}
       marks={createMainsMarks(sampleRateHz)}
+      yUnit={COMMON_TEXT.microtesla}
     />
   );
 }

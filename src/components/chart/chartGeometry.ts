@@ -1,9 +1,13 @@
 import type { Point } from '@/analysis/decimate';
-import { getRoundStep, type Interval } from '@/utils/math';
+import { clamp, getRoundStep, type Interval } from '@/utils/math';
 
 /** Keeps sensor noise from filling a chart. */
 const MINIMUM_VERTICAL_SPAN_UT = 2;
-const TARGET_INTERVAL_COUNT = 3;
+const MAXIMUM_INTERVAL_COUNT = 4;
+/** An estimate at the axis font size, since labels are positioned before they are measured. */
+const CHARACTER_WIDTH = 6.5;
+const LABEL_PADDING = 4;
+const MAXIMUM_LABEL_DISTANCE = 6;
 const TIME_STEPS_SECONDS = [
   0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 14_400,
   28_800,
@@ -29,18 +33,21 @@ export function getTimeStepMs(durationMs: number, maximumCount: number): number 
   return stepSeconds === undefined ? durationMs : stepSeconds * 1000;
 }
 
-/** Returns the extent of the y values and `includedValues`, widened to at least 2 µT. */
-export function getVerticalExtent(lines: Lines, includedValues: readonly number[] = []): Interval {
-  let min = Math.min(...includedValues);
-  let max = Math.max(...includedValues);
+/** Returns the extent of the y values, widened to at least `minimumSpanUt`. */
+export function getVerticalExtent(
+  lines: Lines,
+  minimumSpanUt = MINIMUM_VERTICAL_SPAN_UT,
+): Interval {
+  let min = Infinity;
+  let max = -Infinity;
   for (const line of lines) {
     for (const { y } of line) {
       if (y < min) min = y;
       if (y > max) max = y;
     }
   }
-  if (min > max) return { min: 0, max: MINIMUM_VERTICAL_SPAN_UT };
-  const padding = Math.max(0, MINIMUM_VERTICAL_SPAN_UT - (max - min)) / 2;
+  if (min > max) return { min: 0, max: minimumSpanUt };
+  const padding = Math.max(0, minimumSpanUt - (max - min)) / 2;
   return { min: min - padding, max: max + padding };
 }
 
@@ -51,7 +58,7 @@ export interface VerticalAxis {
 
 /** Ends the axis on half steps, so that a live chart rescales only now and then. */
 export function createVerticalAxis(extent: Interval): VerticalAxis {
-  const step = getRoundStep((extent.max - extent.min) / (TARGET_INTERVAL_COUNT + 1));
+  const step = getRoundStep((extent.max - extent.min) / MAXIMUM_INTERVAL_COUNT);
   const halfStep = step / 2;
   const range = {
     min: Math.floor(extent.min / halfStep) * halfStep,
@@ -66,4 +73,39 @@ export function createPath(lines: Lines, scaleX: Scale, scaleY: Scale): string {
   return lines
     .map((line) => `M${line.map(formatPoint).join('L')}${line.length === 1 ? 'h0.1' : ''}`)
     .join('');
+}
+
+export interface AxisLabel {
+  readonly value: number;
+  readonly text: string;
+}
+
+export interface PositionedLabel {
+  readonly text: string;
+  readonly left: number;
+  readonly width: number;
+  readonly textAlign: 'left' | 'center' | 'right';
+}
+
+/**
+ * Centres each label on its value, or shifts it to fit the plot and its right neighbour. A label
+ * that would then no longer reach its value is left out. `labels` are in ascending order.
+ */
+export function positionLabels(
+  labels: readonly AxisLabel[],
+  scaleX: Scale,
+  plotWidth: number,
+): PositionedLabel[] {
+  const positionedLabels: PositionedLabel[] = [];
+  let freeWidth = plotWidth;
+  for (const { value, text } of [...labels].reverse()) {
+    const width = text.length * CHARACTER_WIDTH + LABEL_PADDING;
+    const x = scaleX(value);
+    if (freeWidth < width || freeWidth < x - MAXIMUM_LABEL_DISTANCE) continue;
+    const left = clamp(x - width / 2, 0, freeWidth - width);
+    const textAlign = left === 0 ? 'left' : left === plotWidth - width ? 'right' : 'center';
+    positionedLabels.unshift({ text, left, width, textAlign });
+    freeWidth = left;
+  }
+  return positionedLabels;
 }

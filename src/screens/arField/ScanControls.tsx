@@ -17,7 +17,6 @@ import { SPACING } from '@/design/tokens';
 import { MAXIMUM_POINT_COUNT } from '@/scan/Scanner';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useFocusedStore, useLiveRangeUt, useMeasurement, useSetting } from '@/state/hooks';
-import { formatNumber } from '@/utils/format';
 
 /** Round values about evenly spaced on a logarithmic scale. */
 const THRESHOLD_STEPS_UT = [0.5, 0.7, 1, 1.5, 2, 3, 5, 7, 10, 15, 20, 30, 50, 70, 100, 150, 200];
@@ -32,7 +31,7 @@ function LiveDelta() {
         aria-label={`${MEASUREMENT_TEXT.delta}, ${COMMON_TEXT.speakMicrotesla(deltaUt)}`}
         style={styles.delta}
       >
-        <Quantity value={formatNumber(deltaUt, 1)} unit={COMMON_TEXT.microtesla} variant="figure" />
+        <Quantity valueUt={deltaUt} variant="figure" />
       </View>
       <View style={layout.fill}>
         <FieldLegend rangeUt={rangeUt} deltaUt={deltaUt} />
@@ -108,6 +107,6 @@ export function ScanControls({ onSetBaseline }: { readonly onSetBaseline: () => 
 }
 
 const styles = StyleSheet.create({
-  delta: { width: 124 },
+  delta: { width: 112 },
   save: { alignSelf: 'center', marginBottom: -SPACING.xs },
 });

@@ -114,7 +114,7 @@ export function CompareScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, paddingTop: SPACING.xs, paddingHorizontal: SIZE.screenMargin },
+  body: { flex: 1, paddingTop: SPACING.md, paddingHorizontal: SIZE.screenMargin },
   scroll: { marginTop: SPACING.sm, marginHorizontal: -SIZE.screenMargin },
   content: { gap: SPACING.md, paddingTop: SPACING.xs, paddingHorizontal: SIZE.screenMargin },
   chart: { paddingBottom: SPACING.md },

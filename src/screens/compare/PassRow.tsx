@@ -24,9 +24,7 @@ export function PassRow({ pass, onTrim }: PassRowProps) {
     <View style={styles.row}>
       <View accessible style={layout.row}>
         <LineSwatch {...lineStyle} />
-        <AppText numberOfLines={2} style={layout.fill}>
-          {session.name}
-        </AppText>
+        <AppText style={layout.fill}>{session.name}</AppText>
         {resampled.status === 'ready' ? (
           <Caption isNumeric isCompact>
             {COMPARE_TEXT.describeSpan(formatMicrotesla(computeSpanUt(resampled.magnitudes)))}

@@ -15,7 +15,6 @@ import { SPACING } from '@/design/tokens';
 import { HISTORY_DURATION_MS } from '@/measurement/ReadingHistory';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useMeasurement } from '@/state/hooks';
-import { formatNumber } from '@/utils/format';
 
 import { LiveSpectrum } from './LiveSpectrum';
 import { type ExplainableProps, ValueButton } from './LiveValues';
@@ -60,12 +59,7 @@ function MagnitudeReadout({ onExplain }: ExplainableProps) {
       spokenValue={COMMON_TEXT.speakMicrotesla(magnitudeUt)}
       onExplain={onExplain}
     >
-      <Quantity
-        value={formatNumber(magnitudeUt, 1)}
-        unit={COMMON_TEXT.microtesla}
-        variant="display"
-        unitVariant="section"
-      />
+      <Quantity valueUt={magnitudeUt} variant="display" unitVariant="section" />
     </ValueButton>
   );
 }

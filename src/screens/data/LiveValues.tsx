@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/AppText';
 import { Card, GroupedCard } from '@/components/Card';
 import { Badge } from '@/components/Chip';
 import { PressableScale } from '@/components/PressableScale';
-import { Quantity } from '@/components/Quantity';
+import { formatCompactNumber } from '@/components/Quantity';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { DATA_TEXT, VALUE_TEXT, type ValueName } from '@/constants/dataText';
 import { SPECTRUM_TEXT } from '@/constants/spectrumText';
@@ -59,14 +59,14 @@ export function ComponentTiles({ onExplain }: ExplainableProps) {
               <View
                 style={[styles.dot, { backgroundColor: colors[COMPONENT_COLORS[component]] }]}
               />
-              <Caption isCompact>{VALUE_TEXT[component].label}</Caption>
+              <Caption isCompact style={layout.fill}>
+                {VALUE_TEXT[component].label}
+              </Caption>
+              <Caption isCompact>{COMMON_TEXT.microtesla}</Caption>
             </View>
-            <Quantity
-              // From 1,000 µT the decimal would not fit a third of a small screen.
-              value={formatNumber(reading?.[component], (reading?.magnitude ?? 0) < 1000 ? 1 : 0)}
-              unit={COMMON_TEXT.microtesla}
-              variant="section"
-            />
+            <AppText variant="section" isNumeric isCompact numberOfLines={1} adjustsFontSizeToFit>
+              {formatCompactNumber(reading?.[component])}
+            </AppText>
           </Card>
         </ValueButton>
       ))}

@@ -19,7 +19,7 @@ const GRADIENT_STOPS = [
   [1, 0],
 ] as const;
 /** The part of the card's height that the motif leaves to the text. */
-const TEXT_HEIGHT = 60;
+const TEXT_HEIGHT = 92;
 
 export function VisionCard() {
   const { colors } = useTheme();
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  motif: { position: 'absolute', top: -SPACING.xs, right: -SPACING.md },
+  motif: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   text: { gap: SPACING.xs },
   detail: { maxWidth: 240, lineHeight: 21 },
   arrow: { width: SIZE.touchTarget, height: SIZE.touchTarget, borderRadius: RADIUS.pill },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { formatCompactNumber } from '@/components/Quantity';
 import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { layout } from '@/design/layout';
 import { type ColorName, SPACING } from '@/design/tokens';
@@ -44,8 +45,6 @@ export const FirstRowsTable = memo(function FirstRowsTable({
 }) {
   const rows = reader.readFirstRows(ROW_COUNT);
   const startMs = rows[0]?.timestampMs ?? 0;
-  // From 1,000 µT the decimal would not fit six columns.
-  const decimalCount = rows.some(({ magnitude }) => magnitude >= 1000) ? 0 : 1;
   return (
     <>
       <View style={[layout.spacedRow, styles.heading]}>
@@ -64,7 +63,7 @@ export const FirstRowsTable = memo(function FirstRowsTable({
             color="textPrimary"
             cells={[
               formatNumber((timestampMs - startMs) / 1000, 2),
-              ...[bx, by, bz, magnitude, delta].map((value) => formatNumber(value, decimalCount)),
+              ...[bx, by, bz, magnitude, delta].map(formatCompactNumber),
             ]}
           />
         ))}

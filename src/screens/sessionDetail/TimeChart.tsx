@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Adjustable } from '@/components/Adjustable';
 import { AppText, Caption } from '@/components/AppText';
-import { type AxisLabel, HORIZONTAL_LABEL_HEIGHT } from '@/components/chart/AxisLabels';
-import { getMultiples, getTimeStepMs } from '@/components/chart/chartGeometry';
+import { HORIZONTAL_LABEL_HEIGHT } from '@/components/chart/AxisLabels';
+import { type AxisLabel, getMultiples, getTimeStepMs } from '@/components/chart/chartGeometry';
 import { LineChart, LineSwatch } from '@/components/chart/LineChart';
+import { formatCompactNumber } from '@/components/Quantity';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { layout } from '@/design/layout';
@@ -15,12 +16,12 @@ import { createSeriesLines, findRowNear, readVisibleSpans } from '@/sessions/cha
 import type { Marker } from '@/sessions/markers';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { SERIES_KEYS, type Span } from '@/sessions/Span';
-import { formatDuration, formatMicrotesla, formatNumber, formatOffset } from '@/utils/format';
+import { formatDuration, formatMicrotesla, formatOffset } from '@/utils/format';
 import { clamp, type Interval } from '@/utils/math';
 
 import { ChartGestures } from './ChartGestures';
 
-export const TIME_CHART_HEIGHT = 190;
+export const TIME_CHART_HEIGHT = 200;
 const SERIES_BY_MODE = { magnitude: ['magnitude'], components: FIELD_COMPONENTS } as const;
 const SERIES_COLORS = { magnitude: 'accent', ...COMPONENT_COLORS } as const;
 /** How far one VoiceOver swipe moves the cursor, as a fraction of the visible range. */
@@ -54,7 +55,7 @@ function CursorValues({ mode, row }: CursorValuesProps) {
     <View key={component} style={styles.component}>
       <LineSwatch color={COMPONENT_COLORS[component]} isShort />
       <AppText variant="captionMedium" isNumeric isCompact>
-        {`${SESSION_DETAIL_TEXT.axes[component]} ${formatNumber(row?.[SERIES_KEYS[component].max], 1)}`}
+        {`${SESSION_DETAIL_TEXT.axes[component]} ${formatCompactNumber(row?.[SERIES_KEYS[component].max])}`}
       </AppText>
     </View>
   ));
@@ -86,46 +87,37 @@ export function TimeChart(props: TimeChartProps) {
   const isVisible = (timeMs: number) => timeMs >= rangeMs.min && timeMs <= rangeMs.max;
   const cursorMs = clamp(props.cursorMs, rangeMs.min, rangeMs.max);
   const row = findRowNear(reader, spans, cursorMs, meanUt);
-  const cursorTime = SESSION_DETAIL_TEXT.describeCursorTime(
-    formatOffset((row?.startMs ?? cursorMs) - fullRangeMs.min, 2),
-  );
+  const cursorTime = formatOffset((row?.startMs ?? cursorMs) - fullRangeMs.min, 2);
   const yValues = row ? SERIES_BY_MODE[mode].map((name) => row[SERIES_KEYS[name].max]) : [];
   const visibleMs = rangeMs.max - rangeMs.min;
-  const hasMarkers = markers.length > 0;
 
   return (
     <>
       <Adjustable
         label={SESSION_DETAIL_TEXT.cursor}
-        valueText={`${yValues.map((value) => COMMON_TEXT.speakMicrotesla(value)).join(', ')} ${cursorTime}`}
+        valueText={SESSION_DETAIL_TEXT.describeCursor(yValues, cursorTime)}
         onAdjust={(direction) => onCursorChange(cursorMs + direction * CURSOR_STEP * visibleMs)}
         style={[layout.row, styles.readout]}
       >
-        <Caption isCompact style={styles.unit}>
-          {COMMON_TEXT.microtesla}
-        </Caption>
-        <CursorValues mode={mode} row={row} />
-        <Caption isNumeric isCompact>
+        <Caption isNumeric isCompact style={styles.time}>
           {cursorTime}
         </Caption>
+        <CursorValues mode={mode} row={row} />
       </Adjustable>
       <LineChart
         label={SESSION_DETAIL_TEXT.describeChart(
           formatOffset(rangeMs.min - fullRangeMs.min, 1),
           formatOffset(rangeMs.max - fullRangeMs.min, 1),
         )}
-        height={TIME_CHART_HEIGHT - HORIZONTAL_LABEL_HEIGHT * (hasMarkers ? 2 : 1)}
+        height={TIME_CHART_HEIGHT - 2 * HORIZONTAL_LABEL_HEIGHT}
         series={series}
         xRange={rangeMs}
         xLabels={createTimeLabels(rangeMs, fullRangeMs.min)}
         referenceY={mode === 'magnitude' ? props.baselineUt : null}
-        marks={
-          hasMarkers
-            ? markers
-                .filter(({ timestampMs }) => isVisible(timestampMs))
-                .map(({ timestampMs, number }) => ({ value: timestampMs, text: String(number) }))
-            : undefined
-        }
+        marks={markers
+          .filter(({ timestampMs }) => isVisible(timestampMs))
+          .map(({ timestampMs, number }) => ({ value: timestampMs, text: String(number) }))}
+        yUnit={COMMON_TEXT.microtesla}
         cursor={row && { x: row.startMs, yValues }}
         renderOverlay={(plotWidth) => (
           <ChartGestures
@@ -147,6 +139,6 @@ const styles = StyleSheet.create({
     rowGap: 0,
     minHeight: TYPOGRAPHY.body.lineHeight,
   },
-  unit: { flexGrow: 1 },
+  time: { flexGrow: 1 },
   component: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

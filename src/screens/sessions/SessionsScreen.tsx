@@ -116,5 +116,10 @@ export function SessionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm, paddingHorizontal: SIZE.screenMargin, paddingVertical: SPACING.xs },
+  heading: {
+    gap: SPACING.sm,
+    paddingHorizontal: SIZE.screenMargin,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
 });

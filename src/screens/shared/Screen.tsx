@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/Banner';
+import { EDGE_FADE_HEIGHT, EdgeFade } from '@/components/EdgeFade';
 import { MEASUREMENT_TEXT } from '@/constants/measurementText';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
@@ -40,6 +41,7 @@ export function Screen({ header, footer, backdrop, sheet, children, ...options }
   const gestureEnabled = !sheet && !isBackGestureDisabled;
   useEffect(() => navigation.setOptions({ gestureEnabled }), [navigation, gestureEnabled]);
 
+  const hasFades = contentMode === 'scroll' && !backdrop;
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
@@ -52,13 +54,14 @@ export function Screen({ header, footer, backdrop, sheet, children, ...options }
           {!hidesStatusBars && !isSensorAvailable && (
             <Banner title={MEASUREMENT_TEXT.unavailable.title} />
           )}
+          {hasFades && <EdgeFade edge="bottom" />}
         </View>
         {contentMode === 'scroll' && (
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: footer ? SPACING.sm : paddingBottom },
+              { paddingBottom: footer ? EDGE_FADE_HEIGHT : paddingBottom },
             ]}
           >
             {children}
@@ -68,7 +71,12 @@ export function Screen({ header, footer, backdrop, sheet, children, ...options }
           <View style={[layout.fill, styles.content, { paddingBottom }]}>{children}</View>
         )}
         {contentMode === 'list' && <View style={layout.fill}>{children}</View>}
-        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom }]}>
+            {hasFades && <EdgeFade edge="top" />}
+            {footer}
+          </View>
+        )}
       </View>
       {sheet}
     </View>
@@ -82,13 +90,12 @@ const styles = StyleSheet.create({
     zIndex: 1,
     gap: SPACING.sm,
     paddingHorizontal: SIZE.screenMargin,
-    paddingBottom: SPACING.sm,
   },
   content: {
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SIZE.screenMargin,
-    paddingTop: SPACING.xs,
+    paddingTop: EDGE_FADE_HEIGHT,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SIZE.screenMargin, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SIZE.screenMargin, paddingTop: SPACING.xs },
 });

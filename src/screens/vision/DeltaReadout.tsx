@@ -7,7 +7,7 @@ import { COMMON_TEXT } from '@/constants/commonText';
 import { MEASUREMENT_TEXT, VISION_TEXT } from '@/constants/measurementText';
 import { layout } from '@/design/layout';
 import { useLiveRangeUt, useMeasurement } from '@/state/hooks';
-import { formatMicrotesla, formatNumber } from '@/utils/format';
+import { formatMicrotesla } from '@/utils/format';
 
 export function DeltaReadout() {
   const deltaUt = useMeasurement(({ reading }) => reading?.delta ?? null);
@@ -22,12 +22,7 @@ export function DeltaReadout() {
           style={layout.fill}
         >
           <Caption isCompact>{MEASUREMENT_TEXT.delta}</Caption>
-          <Quantity
-            value={formatNumber(deltaUt, 1)}
-            unit={COMMON_TEXT.microtesla}
-            variant="readout"
-            unitVariant="section"
-          />
+          <Quantity valueUt={deltaUt} variant="readout" unitVariant="section" />
         </View>
         <View
           accessible

@@ -18,15 +18,13 @@ const RING_SCALES = [MINIMUM_SCALE, (MINIMUM_SCALE + 1) / 2, 1];
 /** The diameter of the glow as a multiple of the core's. */
 const GLOW_RATIO = 2.2;
 /** The opacity of the background colour over the disc, from its centre to its edge. */
-const MASK_STOPS = [
-  [0, 0],
-  [0.3, 0.05],
-  [0.45, 0.2],
-  [0.58, 0.52],
-  [0.72, 0.79],
-  [0.86, 0.94],
-  [0.98, 1],
-] as const;
+const MASK_STOPS = Array.from({ length: 21 }, (_, index) => {
+  const offset = index / 20;
+  // A smooth curve has no visible bands. It is opaque just inside the edge, which hides the rim.
+  return [offset, offset < 0.95 ? 1 - Math.exp(-((offset / 0.56) ** 3)) : 1] as const;
+});
+/** The outer ring's diameter as a fraction of the free space. */
+const FIT_FRACTION = 0.9;
 const IDLE_OPACITY = 0.45;
 
 /** Follows every sample through a shared value, without rendering. `null` means no delta. */
@@ -64,7 +62,7 @@ export function FieldDisc() {
     opacity: normalizedDelta.get() === null ? IDLE_OPACITY : 1,
   }));
 
-  const diameter = Math.min(size.width, size.height);
+  const diameter = FIT_FRACTION * Math.min(size.width, size.height);
   const createSquare = (scale: number) => ({ width: diameter * scale, height: diameter * scale });
   return (
     <View aria-hidden onLayout={handleLayout} style={[layout.decoration, layout.centered]}>
