@@ -20,7 +20,7 @@ const MAXIMUM_ADVANCE_MS = 15_000;
 type Samples = readonly RecordedSample[];
 
 /** The app on a fake device whose sensor delivers only what `play` gives it. */
-class Replay {
+export class Replay {
   /** The time of the simulated clock, on the recording's time axis. */
   private originSeconds = 0;
 

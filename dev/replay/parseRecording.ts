@@ -17,7 +17,8 @@ export interface RecordedSample {
 function parseNumber(cell: string, column: string, lineNumber: number, delimiter: string): number {
   const text = cell.trim().replace('−', '-');
   const decimalText = delimiter === ',' ? text : text.replace(',', '.');
-  if (DECIMAL_NUMBER.test(decimalText)) return Number(decimalText);
+  const value = DECIMAL_NUMBER.test(decimalText) ? Number(decimalText) : NaN;
+  if (Number.isFinite(value)) return value;
   if (NON_FINITE_NUMBER.test(text)) return NaN;
   throw new Error(`line ${lineNumber}: ${column} is "${cell}", expected a number.`);
 }
@@ -30,9 +31,11 @@ export function parseRecording(text: string, requiresPositions = false): Recorde
     lines.findIndex((line) => /\btime_s\b/i.test(line)),
   );
   const delimiter = /[,;\t|]/.exec(lines[headerIndex] ?? '')?.[0] ?? ',';
-  const [header = [], ...rows] = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), {
-    delimiter,
-  }).data;
+  const { data, errors } = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), { delimiter });
+  // An unterminated quote would otherwise absorb all later rows into one cell.
+  const [error] = errors;
+  if (error) throw new Error(`line ${headerIndex + (error.row ?? 0) + 1}: ${error.message}.`);
+  const [header = [], ...rows] = data;
 
   const names = header.map((name) => name.trim().toLowerCase());
   const hasPositions = requiresPositions || POSITION_COLUMNS.every((name) => names.includes(name));
