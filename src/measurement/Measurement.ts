@@ -11,7 +11,7 @@ import { type Hint, HintDetector } from './HintDetector';
 import type { Baseline, Reading } from './Reading';
 import { ReadingCalculator } from './ReadingCalculator';
 import { ReadingHistory } from './ReadingHistory';
-import { TimestampMapper } from './TimestampMapper';
+import { type ReceivedSample, TimestampMapper } from './TimestampMapper';
 
 /** Just over 100 ms, so that no second contains more than 10 React commits. */
 const SNAPSHOT_INTERVAL_MS = 110;
@@ -38,13 +38,13 @@ export class Measurement {
 
   private readonly readings = new Emitter<Reading>();
   private readonly calculator = new ReadingCalculator();
-  private readonly timestampMapper = new TimestampMapper((sample, timestampMs) =>
-    this.processSample(sample, timestampMs),
+  private readonly timestampMapper = new TimestampMapper((received, timestampMs) =>
+    this.processSample(received, timestampMs),
   );
   private sensorSubscription: Subscription | null = null;
-  private sensorStopTimeMs = Infinity;
-  private lastReadingTimeMs = -Infinity;
+  private lastArrivalTimeMs = -Infinity;
   private readonly baselineOwners = new Set<symbol>();
+  private baselineReleaseTimeMs = Infinity;
 
   readonly store = createStore<MeasurementSnapshot>(() => this.createSnapshot(null));
 
@@ -54,7 +54,11 @@ export class Measurement {
   ) {
     services.lifecycle.subscribe(() => this.updateSensorSubscription());
     settings.store.subscribe((current, previous) => {
-      if (current.sampleRateHz !== previous.sampleRateHz) this.restartSensor();
+      if (current.sampleRateHz === previous.sampleRateHz) return;
+      this.stopSensor();
+      // The spectrum needs evenly spaced samples, and a restart is too short to count as a gap.
+      this.history.clear();
+      this.updateSensorSubscription();
     });
   }
 
@@ -81,11 +85,20 @@ export class Measurement {
     };
   }
 
-  /** Prevents the baseline from expiring in the background, for an open recording or scan. */
+  /** The baseline expires after 5 minutes in which no subscription, recording or scan retains it. */
   retainBaseline(): Subscription {
+    const { clock } = this.services;
+    const unusedDurationMs = clock.getTimeMs() - this.baselineReleaseTimeMs;
+    if (this.baselineOwners.size === 0 && unusedDurationMs >= BASELINE_EXPIRY_MS) {
+      this.calculator.baselineEstimator.clear();
+    }
     const owner = Symbol();
     this.baselineOwners.add(owner);
-    return { remove: () => this.baselineOwners.delete(owner) };
+    return {
+      remove: () => {
+        if (this.baselineOwners.delete(owner)) this.baselineReleaseTimeMs = clock.getTimeMs();
+      },
+    };
   }
 
   /** Returns `null` while a new baseline is being averaged. */
@@ -126,12 +139,9 @@ export class Measurement {
   private startSensor(): void {
     if (this.sensorSubscription !== null) return;
     const { clock, magnetSource } = this.services;
-    const hasBaselineExpired = clock.getTimeMs() - this.sensorStopTimeMs >= BASELINE_EXPIRY_MS;
-    if (hasBaselineExpired && this.baselineOwners.size === 0) {
-      this.calculator.baselineEstimator.clear();
-    }
     this.hintDetector.restart(clock.getTimeMs());
     this.sensorSubscription = combineSubscriptions(
+      this.retainBaseline(),
       magnetSource.subscribe(this.settings.store.getState().sampleRateHz, (sample) =>
         this.receiveSample(sample),
       ),
@@ -147,7 +157,6 @@ export class Measurement {
     if (this.sensorSubscription === null) return;
     this.sensorSubscription.remove();
     this.sensorSubscription = null;
-    this.sensorStopTimeMs = this.services.clock.getTimeMs();
     this.timestampMapper.resynchronize();
     this.publishSnapshot();
   }
@@ -155,24 +164,26 @@ export class Measurement {
   private receiveSample(sample: MagnetSample): void {
     const arrivalTimeMs = this.services.clock.getTimeMs();
     this.hintDetector.recordEvent(arrivalTimeMs);
-    this.timestampMapper.add(sample, arrivalTimeMs);
+    this.timestampMapper.add({ sample, arrivalTimeMs });
   }
 
-  private processSample(sample: MagnetSample, timestampMs: number): void {
+  private processSample({ sample, arrivalTimeMs }: ReceivedSample, timestampMs: number): boolean {
     if (sample.x === 0 && sample.y === 0 && sample.z === 0) {
       this.hintDetector.addZeroVector(sample.timestampSeconds * 1000);
     }
     const reading = this.calculator.process(sample, timestampMs);
-    if (reading === null) return;
-    this.lastReadingTimeMs = this.services.clock.getTimeMs();
+    if (reading === null) return false;
+    this.lastArrivalTimeMs = arrivalTimeMs;
     this.history.add(reading);
     this.hintDetector.addReading(reading);
     this.readings.emit(reading);
+    return true;
   }
 
   private publishSnapshot(): void {
-    const readingAgeMs = this.services.clock.getTimeMs() - this.lastReadingTimeMs;
-    const isLive = readingAgeMs < STALE_READING_AGE_MS;
+    // The difference is negative if the wall clock was set back.
+    const readingAgeMs = Math.abs(this.services.clock.getTimeMs() - this.lastArrivalTimeMs);
+    const isLive = this.isSensorActive && readingAgeMs < STALE_READING_AGE_MS;
     const snapshot = this.createSnapshot(isLive ? this.history.getLatest() : null);
     this.store.setState(snapshot);
     this.snapshots.emit(snapshot);
@@ -187,7 +198,7 @@ export class Measurement {
       baseline,
       isCalibrating,
       peak: this.calculator.peak,
-      hint: this.hintDetector.getHint(),
+      hint: this.isSensorActive ? this.hintDetector.getHint() : null,
     };
   }
 }

@@ -30,6 +30,10 @@ export class ReadingHistory {
     return nearest !== undefined && getDistanceMs(nearest) <= toleranceMs ? nearest : null;
   }
 
+  clear(): void {
+    this.readings = [];
+  }
+
   add(reading: Reading): void {
     this.readings.push(reading);
     if (this.readings.length % COMPACTION_THRESHOLD === 0) this.readings = this.getRecent();
