@@ -14,7 +14,7 @@ const VOLUME_CHANGE_INTERVAL_MS = 40;
 
 /** Plays the tone while a screen has activated it, audio is enabled and the app is active. */
 export class ToneController {
-  private isActivated = false;
+  private readonly owners = new Set<symbol>();
   private playback: Subscription | null = null;
   private pitchHz = 0;
   private rateChangeTimeMs = -Infinity;
@@ -31,11 +31,12 @@ export class ToneController {
   }
 
   activate(): Subscription {
-    this.isActivated = true;
+    const owner = Symbol();
+    this.owners.add(owner);
     this.updatePlayback();
     return {
       remove: () => {
-        this.isActivated = false;
+        this.owners.delete(owner);
         this.updatePlayback();
       },
     };
@@ -43,7 +44,7 @@ export class ToneController {
 
   private get shouldPlay(): boolean {
     return (
-      this.isActivated &&
+      this.owners.size > 0 &&
       this.settings.store.getState().audioEnabled &&
       this.services.lifecycle.getState() === 'active'
     );
