@@ -60,7 +60,9 @@ function mergeIntoColumns(envelopes: readonly Envelope[], columnMs: number): Env
 
 function connectColumns(columns: readonly Envelope[]): Point[] {
   const points: Point[] = [];
-  let lastY = -Infinity;
+  const [first, second] = columns;
+  const startsFalling = first && second && second.min + second.max < first.min + first.max;
+  let lastY = startsFalling ? Infinity : -Infinity;
   for (const { startMs, endMs, min, max } of columns) {
     // Starting at the extreme nearer to the last point draws a slope as a slope, not as a saw.
     const isRising = lastY <= (min + max) / 2;

@@ -17,7 +17,9 @@ function readPassSpans(reader: SessionReader, rangeMs: Interval): Span[] {
   const spans = reader.readSpans(rangeMs, (rangeMs.max - rangeMs.min) / PASS_POINT_COUNT);
   const rowCount = spans.reduce((sum, span) => sum + span.rowCount, 0);
   const isDecimated = rowCount > spans.length;
-  return isDecimated && rowCount <= MAXIMUM_RAW_ROW_COUNT ? reader.readRows(rangeMs) : spans;
+  if (isDecimated && rowCount <= MAXIMUM_RAW_ROW_COUNT) return reader.readRows(rangeMs);
+  // A span that crosses an end of the range holds rows or gaps that the user has trimmed off.
+  return spans.filter((span) => span.startMs >= rangeMs.min && span.endMs <= rangeMs.max);
 }
 
 function getRangeMs(spans: readonly Span[]): Interval {
