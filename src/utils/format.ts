@@ -33,7 +33,8 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** Returns "0:42" or "2:04:10", with `decimalCount` decimals of a second. */
 export function formatDuration(durationMs: number, decimalCount = 0): string {
-  const totalSeconds = Number((durationMs / 1000).toFixed(decimalCount));
+  // A difference of wall clock times is negative if the clock was set back.
+  const totalSeconds = Number((Math.max(0, durationMs) / 1000).toFixed(decimalCount));
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
   const seconds = totalSeconds % 60;
