@@ -65,6 +65,8 @@ export class ExpoFileStorage implements FileStorage {
   }
 
   private getFile(path: string): File {
-    return new File(this.rootDirectory, path);
+    // expo-file-system leaves "[" and "]" unescaped, which Foundation's URL parser does not accept.
+    const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+    return new File(this.rootDirectory.uri + encodedPath);
   }
 }

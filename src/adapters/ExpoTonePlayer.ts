@@ -69,16 +69,31 @@ export class ExpoTonePlayer implements TonePlayer {
       player.release();
       throw error;
     }
-    // The order matters: `setPlaybackRate` selects the pitch algorithm, and `loop` copies it.
+    this.configureLoop(player);
+    player.addListener('playbackStatusUpdate', ({ mediaServicesDidReset }) => {
+      // A reset replaces the native items with ones that correct the pitch.
+      if (mediaServicesDidReset) this.configureLoop(player);
+      this.correctPlayback(player);
+    });
+    this.player = player;
+  }
+
+  /** `setPlaybackRate` selects the pitch algorithm, and switching `loop` on then copies it. */
+  private configureLoop(player: AudioPlayer): void {
+    player.loop = false;
     player.shouldCorrectPitch = false;
     player.setPlaybackRate(this.rate);
     player.loop = true;
-    // After an interruption or the background, expo-audio resumes by itself at a rate of 1.
-    player.addListener('playbackStatusUpdate', ({ playing, playbackRate }) => {
-      if (!playing) return;
-      if (!this.shouldPlay) player.pause();
-      else if (Math.abs(playbackRate - this.rate) > RATE_TOLERANCE) this.setPlaybackRate(this.rate);
-    });
-    this.player = player;
+  }
+
+  /**
+   * After an interruption or the background, expo-audio resumes by itself at a rate of 1. This
+   * reads the player, because the status in an event can predate the last rate change.
+   */
+  private correctPlayback(player: AudioPlayer): void {
+    if (!player.playing) return;
+    const hasWrongRate = Math.abs(player.playbackRate - this.rate) > RATE_TOLERANCE;
+    if (!this.shouldPlay) player.pause();
+    else if (hasWrongRate) player.setPlaybackRate(this.rate);
   }
 }
