@@ -4,7 +4,7 @@ const sharedConfig = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(three|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
   ),
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

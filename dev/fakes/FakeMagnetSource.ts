@@ -25,7 +25,8 @@ export class FakeMagnetSource implements MagnetSource {
   subscriptionStartSeconds = 0;
   getField: FieldFunction = () => ({ x: 0, y: 0, z: -48 });
   private readonly samples = new Emitter<MagnetSample>();
-  private queuedSamples: MagnetSample[] = [];
+  private burst: MagnetSample[] = [];
+  private suspendedSamples: MagnetSample[] = [];
 
   constructor(private readonly clock: SimulatedClock) {}
 
@@ -41,6 +42,7 @@ export class FakeMagnetSource implements MagnetSource {
     this.requestedRateHz = sampleRateHz;
     this.subscriptionStartSeconds = this.clock.getUptimeSeconds();
     const subscription = this.samples.subscribe(listener);
+    this.burst = this.suspendedSamples.splice(0);
     let sampleCount = 0;
     const timer = this.clock.startInterval(
       1000 / Math.min(sampleRateHz, this.maximumRateHz),
@@ -50,7 +52,8 @@ export class FakeMagnetSource implements MagnetSource {
       },
     );
     return {
-      remove() {
+      remove: () => {
+        this.burst = [];
         timer.remove();
         subscription.remove();
       },
@@ -61,7 +64,8 @@ export class FakeMagnetSource implements MagnetSource {
   queueSample(): void {
     const timestampSeconds = this.clock.getUptimeSeconds() + 0.001;
     const field = this.getField(timestampSeconds);
-    if (field !== null) this.queuedSamples.push({ ...field, timestampSeconds });
+    if (field !== null && this.subscriptionCount > 0)
+      this.suspendedSamples.push({ ...field, timestampSeconds });
   }
 
   /** Delivers one sample at once, whatever the condition. */
@@ -75,10 +79,8 @@ export class FakeMagnetSource implements MagnetSource {
     const isZero = isStarting || this.condition === 'uncalibrated';
     const field = isZero ? ZERO_VECTOR : this.getField(timestampSeconds);
     if (field === null) return;
-    this.queuedSamples.push({ x: field.x, y: field.y, z: field.z, timestampSeconds });
-    if (this.queuedSamples.length < BURST_LENGTH) return;
-    const burst = this.queuedSamples;
-    this.queuedSamples = [];
-    burst.forEach((sample) => this.emit(sample));
+    this.burst.push({ x: field.x, y: field.y, z: field.z, timestampSeconds });
+    if (this.burst.length < BURST_LENGTH) return;
+    this.burst.splice(0).forEach((sample) => this.emit(sample));
   }
 }

@@ -1,7 +1,7 @@
 // Importing the router's testing library mocks Reanimated, which would hide animated styles.
-require('expo-router/testing-library');
+jest.requireActual('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
-require('react-native-reanimated').setUpTests();
+jest.requireActual('react-native-reanimated').setUpTests();
 
 // These native views have no size in Jest, and FlashList renders only what fits.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

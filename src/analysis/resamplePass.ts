@@ -6,7 +6,7 @@ import { getIntervalBetweenMs, splitAtGaps } from './decimate';
 
 export const PASS_POINT_COUNT = 200;
 /** A longer pass is read from the summary's means. */
-const MAXIMUM_RAW_ROW_COUNT = 6000;
+const MAXIMUM_RAW_ROW_COUNT = 4800;
 
 export type ResampledPass =
   | { readonly status: 'ready'; readonly magnitudes: readonly number[] }

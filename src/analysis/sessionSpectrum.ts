@@ -1,9 +1,15 @@
 import type { SessionReader } from '@/sessions/SessionReader';
 import { findMinimum, type Interval } from '@/utils/math';
 
-import { computeSpectrum, type Spectrum, SPECTRUM_WINDOW_MS, splitFieldsAtGaps } from './spectrum';
+import {
+  computeSpectrum,
+  floorToPowerOfTwo,
+  type Spectrum,
+  SPECTRUM_WINDOW_MS,
+  splitFieldsAtGaps,
+} from './spectrum';
 
-/** Uses the longest gapless run in up to 10 s at the centre of `visibleRangeMs`. */
+/** Uses the middle of the longest gapless run in up to 10 s at the centre of `visibleRangeMs`. */
 export function computeSessionSpectrum(
   reader: SessionReader,
   visibleRangeMs: Interval,
@@ -19,5 +25,8 @@ export function computeSessionSpectrum(
       bz: row.minBz,
       magnitude: row.minMagnitude,
     }));
-  return computeSpectrum(findMinimum(splitFieldsAtGaps(fields), (run) => -run.length) ?? []);
+  const longestRun = findMinimum(splitFieldsAtGaps(fields), (run) => -run.length) ?? [];
+  // `computeSpectrum` takes the last samples, so half of the excess comes off the end.
+  const excessCount = longestRun.length - floorToPowerOfTwo(longestRun.length);
+  return computeSpectrum(longestRun.slice(0, longestRun.length - Math.floor(excessCount / 2)));
 }

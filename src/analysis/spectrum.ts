@@ -28,6 +28,10 @@ export function splitFieldsAtGaps(fields: readonly TimedField[]): TimedField[][]
   return splitAtGaps(fields, (previous, next) => next.timestampMs - previous.timestampMs);
 }
 
+export function floorToPowerOfTwo(count: number): number {
+  return 2 ** Math.floor(Math.log2(count));
+}
+
 /** Returns interleaved real and imaginary parts, after removing the mean and a Hann window. */
 function transformAxis(fft: FFT, values: readonly number[]): number[] {
   const mean = computeMean(values);
@@ -43,7 +47,7 @@ function transformAxis(fft: FFT, values: readonly number[]): number[] {
 export function computeSpectrum(fields: readonly TimedField[]): Spectrum | null {
   const run = splitFieldsAtGaps(fields).at(-1) ?? [];
   if (run.length < MINIMUM_SAMPLE_COUNT) return null;
-  const sampleCount = 2 ** Math.floor(Math.log2(run.length));
+  const sampleCount = floorToPowerOfTwo(run.length);
   const samples = run.slice(-sampleCount);
   const startMs = samples[0]?.timestampMs ?? 0;
   const endMs = samples.at(-1)?.timestampMs ?? 0;

@@ -1,6 +1,6 @@
 import { findMinimum } from '@/utils/math';
 
-import { type Reading, TIME_TOLERANCE_MS } from './Reading';
+import { GAP_THRESHOLD_MS, type Reading, TIME_TOLERANCE_MS } from './Reading';
 
 export const HISTORY_DURATION_MS = 10_000;
 const COMPACTION_THRESHOLD = 2048;
@@ -20,6 +20,13 @@ export class ReadingHistory {
       (reading) => reading.sensorTimeMs <= expiryTimeMs,
     );
     return this.readings.slice(expiredIndex + 1);
+  }
+
+  /** Returns `undefined` while the count is still climbing, in the sensor's first second. */
+  getSettledRateHz(): number | undefined {
+    const rateHz = this.getLatest()?.rateHz ?? Infinity;
+    const hasEarlierReading = this.getRecent(1000 + GAP_THRESHOLD_MS).length > rateHz;
+    return hasEarlierReading ? rateHz : undefined;
   }
 
   /** Returns the reading nearest to `sensorTimeMs`, if one lies within `toleranceMs`. */

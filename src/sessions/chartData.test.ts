@@ -1,4 +1,4 @@
-import { getFullRange, transformRange } from './chartData';
+import { createSeriesLines, getFullRange, transformRange } from './chartData';
 
 const FULL_RANGE_MS = { min: 0, max: 10_000 };
 
@@ -21,5 +21,18 @@ describe('transformRange', () => {
     expect(transformRange({ min: 2000, max: 6000 }, FULL_RANGE_MS, change)).toEqual(
       expectedRangeMs,
     );
+  });
+});
+
+describe('createSeriesLines', () => {
+  it('breaks the line at a gap that lies within one span', () => {
+    const spans = [0, 1, 0].map((gapCount, index) => ({
+      startMs: index * 1000,
+      endMs: index * 1000 + 990,
+      gapCount,
+      minMagnitude: 48,
+      maxMagnitude: 49,
+    }));
+    expect(createSeriesLines(spans, 'magnitude', { min: 0, max: 100_000 })).toHaveLength(2);
   });
 });

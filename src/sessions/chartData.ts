@@ -6,8 +6,9 @@ import type { SessionReader } from './SessionReader';
 import { getMiddleMs, SERIES_KEYS, type SeriesName, type Span } from './Span';
 
 /** A chart gets at least this many spans, which bounds one read to 16 times as many rows. */
-const MINIMUM_SPAN_COUNT = 128;
-const COLUMN_COUNT = 300;
+const MINIMUM_SPAN_COUNT = 80;
+/** A column is then narrower than the 2 pt line on every iPhone. */
+const COLUMN_COUNT = 200;
 /** About ten samples at 100 Hz, and two at 20 Hz. */
 export const MINIMUM_VISIBLE_MS = 100;
 
@@ -49,7 +50,8 @@ export function createSeriesLines(
   const keys = SERIES_KEYS[series];
   const envelopes = spans.map((span) => ({
     startMs: span.startMs,
-    endMs: span.endMs,
+    // A span that holds a gap is drawn at its start, so that the line breaks after it.
+    endMs: span.gapCount > 0 ? span.startMs : span.endMs,
     min: span[keys.min],
     max: span[keys.max],
   }));

@@ -50,6 +50,12 @@ describe('values', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names the same mains while the measured rate is still climbing', async () => {
+    const app = await renderApp('/data');
+    await app.advance(500);
+    expect(screen.getByText(/At this rate 50\sHz mains is invisible\./)).toBeOnTheScreen();
+  });
+
   it('explains a value when it is tapped', async () => {
     const app = await openData();
     await app.press(/^Noise σ/);

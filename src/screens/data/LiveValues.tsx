@@ -14,6 +14,7 @@ import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { COMPONENT_COLORS, RADIUS, SIZE, SPACING } from '@/design/tokens';
 import { computeVectorChange, FIELD_COMPONENTS } from '@/measurement/Reading';
+import { useAppStores } from '@/state/AppStoresContext';
 import { useMeasurement, useSetting } from '@/state/hooks';
 import { formatNumber } from '@/utils/format';
 
@@ -105,7 +106,8 @@ function ValueRow({ name, value, unit, badge, note, onExplain }: ValueRowProps) 
 
 export function ValueList({ onExplain }: ExplainableProps) {
   const { reading, baseline, isCalibrating, peak } = useMeasurement((snapshot) => snapshot);
-  const rateHz = getEffectiveRateHz(useSetting('sampleRateHz'), reading?.rateHz);
+  const { history } = useAppStores().measurement;
+  const rateHz = getEffectiveRateHz(useSetting('sampleRateHz'), history.getSettledRateHz());
   const mainsLimits = SPECTRUM_TEXT.describeMainsLimits(getMainsAliases(rateHz));
   const vectorChange = reading && computeVectorChange(reading, baseline);
   const common = { unit: COMMON_TEXT.microtesla, onExplain };

@@ -16,7 +16,7 @@ import type { Marker } from '@/sessions/markers';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { getMeanMagnitude, type Span } from '@/sessions/Span';
 import { formatNumber, formatOffset } from '@/utils/format';
-import { findMinimum, type Interval } from '@/utils/math';
+import type { Interval } from '@/utils/math';
 
 import { TIME_CHART_HEIGHT, TimeChart } from './TimeChart';
 import { ZoomControls } from './ZoomControls';
@@ -34,11 +34,9 @@ export function SessionChartCard({ reader, total, baselineUt, markers }: Session
   const fullRangeMs = useMemo(() => getFullRange(total), [total]);
   const [mode, setMode] = useState<(typeof CHART_MODES)[number]>('magnitude');
   const [rangeMs, setRangeMs] = useState(fullRangeMs);
-  const [cursorMs, setCursorMs] = useState(() => {
-    const getScore = (span: Span) => -span.maxMagnitude;
-    const strongest = findMinimum(reader.readSpans(fullRangeMs, Infinity), getScore);
-    return strongest ? reader.findRow(strongest, getScore).startMs : total.startMs;
-  });
+  const [cursorMs, setCursorMs] = useState(
+    () => reader.findRow(total, (span) => -span.maxMagnitude).startMs,
+  );
   const spectrum = useMemo(
     () => (mode === 'spectrum' ? computeSessionSpectrum(reader, rangeMs) : null),
     [mode, reader, rangeMs],
