@@ -17,6 +17,8 @@ export function captureState(
         startTimeout(callback, delayMs > 4000 ? 60_000 : delayMs, ...rest);
     });
     await app.open(path, scenario);
+    // In development, Expo covers the page with each error that an error boundary handles.
+    await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
     await prepare?.(app);
     for (const phone of PHONES) {
       await app.setPhone(phone);

@@ -29,6 +29,10 @@ captureState('home-recording', '/data', 'empty', async (app) => {
   await startRecording(app);
   await app.press('Back');
 });
+captureState('crash', '/', 'empty', async (app) => {
+  await app.run(({ device }) => (device.arPose.isSupported = undefined));
+  await app.press('AR Field');
+});
 captureState('settings', '/settings', 'empty');
 captureState('settings-end', '/settings', 'empty', scrollToEnd);
 

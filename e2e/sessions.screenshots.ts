@@ -60,6 +60,12 @@ captureState('detail-rebuilding', '/sessions', 'unusual-library', async (app) =>
   await app.press(/^Washing machine/);
   await app.advance(3000);
 });
+captureState('detail-one-row', '/sessions', 'unusual-library', openRow(/^One reading/));
+captureState('detail-rebuild-failed', '/sessions', 'unusual-library', async (app) => {
+  await app.run(({ device }) => (device.disk.freeByteCount = 0));
+  await app.press(/^Washing machine/);
+  await app.advance(500);
+});
 captureState('detail-two-hours', '/sessions', 'long-recording', openRow(/^Fridge motor/));
 captureState('detail-exporting', '/sessions', 'long-recording', async (app) => {
   await app.press(/^Fridge motor/);
@@ -88,3 +94,10 @@ captureState(
   'unusual-library',
   comparePasses([/^Empty desk, pass/, /^Empty desk, (?!pass)/]),
 );
+captureState(
+  'compare-too-short',
+  '/sessions',
+  'unusual-library',
+  comparePasses([/^One reading/, /^Neodymium/]),
+);
+captureState('compare-unavailable', '/compare', 'empty');

@@ -39,6 +39,7 @@ export class FakeDevice {
   readonly reduceTransparencyChanges = new Emitter<boolean>();
   isSharingAvailable = true;
   systemSettingsOpenCount = 0;
+  systemAppearance = 'system';
   lifecycleState: LifecycleState = 'active';
   private readonly lifecycleChanges = new Emitter<LifecycleState>();
   private idCount = 0;
@@ -113,6 +114,7 @@ export class FakeDevice {
       tonePlayer: this.tonePlayer,
       createId: () => `${startTimeMs.toString(36)}-${(this.idCount += 1)}`,
       openSystemSettings: () => (this.systemSettingsOpenCount += 1),
+      setSystemAppearance: (appearance) => (this.systemAppearance = appearance),
     };
   }
 }

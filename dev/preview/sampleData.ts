@@ -46,7 +46,7 @@ class SampleRun {
   }
 
   /** Returns the session's id. */
-  record(name: string, signal: Signal, seconds: number): string {
+  recordSignal(name: string, signal: Signal, seconds: number): string {
     this.startRecording(name, signal);
     this.device.clock.advance(seconds * 1000);
     return this.stores.recorder.stop()?.id ?? '';
@@ -67,7 +67,8 @@ class SampleRun {
     );
   }
 
-  scan(name: string, seconds: number): void {
+  /** Returns the scan's id. */
+  recordScan(name: string, seconds: number): string {
     const { scanner, scans } = this.stores;
     new FieldSimulator(this.device);
     const session = this.device.arPose.startSession({
@@ -79,7 +80,9 @@ class SampleRun {
     this.device.clock.advance(seconds * 1000);
     scanner.save();
     session.remove();
-    scans.update(scans.store.getState().entries[0]?.id ?? '', { name });
+    const id = scans.store.getState().entries[0]?.id ?? '';
+    scans.update(id, { name });
+    return id;
   }
 }
 
@@ -95,10 +98,10 @@ export async function recordSampleLibrary(device: FakeDevice): Promise<FakeDevic
 
   const run = await SampleRun.launch(killedRun.device, 20 * MINUTE_MS);
   run.recordDistanceTable('Magnet and ruler', [20, 15, 10, 7, 5]);
-  run.record('Hallway wall', createWallPass(0.2, 0.8), 12.4);
-  run.record('Hallway wall, pass 2', createWallPass(-0.25, 0.9), 11.6);
-  run.record('Hallway wall, pass 3', createWallPass(0, 1), 12);
-  run.scan('Speaker magnet', SCAN_PATH_SECONDS);
+  run.recordSignal('Hallway wall', createWallPass(0.2, 0.8), 12.4);
+  run.recordSignal('Hallway wall, pass 2', createWallPass(-0.25, 0.9), 11.6);
+  run.recordSignal('Hallway wall, pass 3', createWallPass(0, 1), 12);
+  run.recordScan('Speaker magnet', SCAN_PATH_SECONDS);
   return finishRuns(run);
 }
 
@@ -106,12 +109,15 @@ export async function recordSampleLibrary(device: FakeDevice): Promise<FakeDevic
 export async function recordUnusualLibrary(device: FakeDevice): Promise<FakeDevice> {
   const run = await SampleRun.launch(device, 60 * MINUTE_MS);
   const { documents } = run.stores.services;
-  run.scan('Behind the bookshelf speaker in the living room, second try', 6);
-  documents.deleteFile(`sessions/${run.record('Garage door', createWallPass(0, 1), 12)}.csv`);
-  const damagedId = run.record('Washing machine', getMotorChange, 900);
+  documents.deleteFile(`scans/${run.recordScan('Radiator', 6)}.csv`);
+  run.recordScan('Behind the bookshelf speaker in the living room, second try', 6);
+  documents.deleteFile(`sessions/${run.recordSignal('Garage door', createWallPass(0, 1), 12)}.csv`);
+  const damagedId = run.recordSignal('Washing machine', getMotorChange, 900);
   getSummaryPaths(damagedId).forEach((path) => documents.deleteFile(path));
-  run.record('Empty desk', () => 0, 8);
-  run.record('Empty desk, pass 2', () => 0, 6);
+  // The fake sensor's fourth sample is its first valid one.
+  run.recordSignal('One reading', () => 0, 0.08);
+  run.recordSignal('Empty desk', () => 0, 8);
+  run.recordSignal('Empty desk, pass 2', () => 0, 6);
 
   run.startRecording('With a phone call', createWallPass(0, 1));
   run.device.clock.advance(7000);
@@ -119,13 +125,13 @@ export async function recordUnusualLibrary(device: FakeDevice): Promise<FakeDevi
   run.device.clock.advance(3000);
   run.stores.recorder.stop();
   const longName = 'Neodymium magnet held against the back of the case, north up';
-  run.record(longName, (seconds) => 2600 + 40 * Math.sin(seconds), 12);
+  run.recordSignal(longName, (seconds) => 2600 + 40 * Math.sin(seconds), 12);
   return finishRuns(run);
 }
 
 export async function recordLongSession(device: FakeDevice): Promise<FakeDevice> {
   const run = await SampleRun.launch(device, DAY_MS);
   run.stores.settings.update({ sampleRateHz: 100 });
-  run.record('Fridge motor', getMotorChange, 7200);
+  run.recordSignal('Fridge motor', getMotorChange, 7200);
   return finishRuns(run);
 }

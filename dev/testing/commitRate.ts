@@ -41,13 +41,13 @@ async function countCommits(app) {
   return counts;
 }
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const computeSum = (values) => values.reduce((total, value) => total + value, 0);
 
 /** Returns the highest number of commits in any one second. */
 export async function measureCommitRate(liveScreen) {
   const counts = await countCommits(await openLiveScreen(liveScreen));
   return Math.max(
-    ...counts.map((_, index) => sum(counts.slice(index, index + SAMPLES_PER_SECOND))),
+    ...counts.map((_, index) => computeSum(counts.slice(index, index + SAMPLES_PER_SECOND))),
   );
 }
 
@@ -62,5 +62,5 @@ export async function measureCoveredCommitCount(liveScreen) {
   });
   // Lets the toast of a saved scan disappear.
   await app.advance(8000);
-  return sum(await countCommits(app));
+  return computeSum(await countCommits(app));
 }

@@ -38,7 +38,8 @@ export async function createDeviceWith(store) {
   return device.restart();
 }
 
-export function recordSession({ recorder }, device, name, durationMs = 3000, deltaUt = 0) {
+/** Records a session in which the sensor reads `deltaUt`, as `setDelta` takes it. */
+export function recordDelta({ recorder }, device, name, durationMs = 3000, deltaUt = 0) {
   setDelta(device, deltaUt);
   recorder.start(name);
   device.clock.advance(durationMs);

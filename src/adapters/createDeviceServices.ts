@@ -15,6 +15,7 @@ import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { lifecycle } from './lifecycle';
 import { magnetSource } from './magnetSource';
+import { setSystemAppearance } from './setSystemAppearance';
 import { sharing } from './sharing';
 
 export function createDeviceServices(): Services {
@@ -34,5 +35,6 @@ export function createDeviceServices(): Services {
     tonePlayer: new ExpoTonePlayer(),
     createId: randomUUID,
     openSystemSettings: () => void Linking.openSettings(),
+    setSystemAppearance,
   };
 }

@@ -1,8 +1,7 @@
+import { getIntervalBetweenMs, splitAtGaps } from '@/measurement/decimate';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { getMeanMagnitude, getMiddleMs, type Span } from '@/sessions/Span';
 import { findMinimum, type Interval } from '@/utils/math';
-
-import { getIntervalBetweenMs, splitAtGaps } from './decimate';
 
 export const PASS_POINT_COUNT = 200;
 /** A longer pass is read from the summary's means. */

@@ -1,9 +1,8 @@
 import FFT from 'fft.js';
 
+import { splitAtGaps } from '@/measurement/decimate';
 import { FIELD_COMPONENTS, type TimedField } from '@/measurement/Reading';
 import { computeMean, findMinimum } from '@/utils/math';
-
-import { splitAtGaps } from './decimate';
 
 export const SPECTRUM_WINDOW_MS = 10_000;
 export const MINIMUM_SAMPLE_COUNT = 16;

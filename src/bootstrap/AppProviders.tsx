@@ -14,7 +14,7 @@ import type { AppStores } from '@/state/createAppStores';
 import { useSetting } from '@/state/hooks';
 
 function AppThemeProvider({ children }: PropsWithChildren) {
-  const { accessibility } = useAppStores().services;
+  const { accessibility, setSystemAppearance } = useAppStores().services;
   const appearance = useSetting('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -24,7 +24,7 @@ function AppThemeProvider({ children }: PropsWithChildren) {
     const subscription = accessibility.subscribeToReduceTransparency(setIsTransparencyReduced);
     return () => subscription.remove();
   }, [accessibility]);
-  // The root view shows at the corners during a transition.
+  useEffect(() => void setSystemAppearance(appearance), [appearance, setSystemAppearance]);
   useEffect(() => void setBackgroundColorAsync(COLORS[scheme].background), [scheme]);
 
   return (

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeDevice } from '@dev/fakes/FakeDevice';
-import { createDevice, createDeviceWith, recordSession, renderApp } from '@dev/testing/renderApp';
+import { createDevice, createDeviceWith, recordDelta, renderApp } from '@dev/testing/renderApp';
 
 describe('first launch', () => {
   it('acceptance check 1: shows the limits, and then an empty Sessions', async () => {
@@ -56,6 +56,17 @@ it('offers a way back to Home when a screen throws', async () => {
   consoleError.mockRestore();
 });
 
+it('shows an error again after a later toast has covered it', async () => {
+  const app = await renderApp();
+  await app.run(() => app.stores.toasts.show({ title: 'Recording stopped', isError: true }));
+  await app.run(() => app.stores.toasts.show({ title: 'Scan 1 saved' }));
+  expect(screen.getByText('Scan 1 saved')).toBeOnTheScreen();
+
+  await app.advance(5000);
+
+  expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
+});
+
 describe('without a magnetometer', () => {
   it.each(['/', '/vision', '/ar', '/data', '/sessions', '/settings', '/limits'])(
     'says so on %s',
@@ -68,7 +79,7 @@ describe('without a magnetometer', () => {
   );
 
   it('still shares a saved recording', async () => {
-    const device = await createDeviceWith((stores, first) => recordSession(stores, first, 'Wall'));
+    const device = await createDeviceWith((stores, first) => recordDelta(stores, first, 'Wall'));
     device.magnetSource.isPresent = false;
     const app = await renderApp('/sessions', device);
 

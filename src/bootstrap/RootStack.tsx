@@ -1,16 +1,13 @@
-import { router, Stack } from 'expo-router';
-import { type PropsWithChildren, useEffect } from 'react';
-import { useStore } from 'zustand';
+import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { ToastHost } from '@/components/ToastHost';
 import { CRASH_TEXT } from '@/constants/commonText';
-import { describeNotice } from '@/constants/noticeText';
 import { useTheme } from '@/design/theme';
 import { CrashScreen } from '@/screens/shared/CrashScreen';
-import { useToast } from '@/screens/shared/useToast';
-import { useAppStores } from '@/state/AppStoresContext';
 import { useSetting } from '@/state/hooks';
+
+import { ToastPresenter } from './ToastPresenter';
 
 const ROUTES_AFTER_LIMITS = [
   'index',
@@ -25,18 +22,6 @@ const ROUTES_AFTER_LIMITS = [
   'limits',
 ];
 
-function NoticeToasts() {
-  const { noticeStore } = useAppStores();
-  const notices = useStore(noticeStore, (state) => state.notices);
-  const showToast = useToast();
-  useEffect(() => {
-    if (notices.length === 0) return;
-    noticeStore.setState((state) => ({ notices: state.notices.slice(notices.length) }));
-    notices.map(describeNotice).forEach(showToast);
-  }, [notices, noticeStore, showToast]);
-  return <ToastHost />;
-}
-
 /** One boundary for each screen, so that the stack and a running recording survive a crash. */
 function renderScreenLayout({ children }: PropsWithChildren) {
   const renderFallback = (_error: unknown, retry: () => void) => {
@@ -50,17 +35,18 @@ function renderScreenLayout({ children }: PropsWithChildren) {
 }
 
 export function RootStack() {
-  const { colors } = useTheme();
+  const { background } = useTheme().colors;
+  // The navigator paints this colour behind the screens, where a transition reveals it.
+  const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const limitsAcknowledged = useSetting('limitsAcknowledged');
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <Stack
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           // iOS 26 would swipe back from anywhere, against sliders, scrubbing and orbiting.
           fullScreenGestureEnabled: false,
-          contentStyle: { backgroundColor: colors.background },
         }}
       >
         <Stack.Protected guard={limitsAcknowledged}>
@@ -72,7 +58,7 @@ export function RootStack() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
-      <NoticeToasts />
-    </>
+      <ToastPresenter />
+    </ThemeProvider>
   );
 }

@@ -2,14 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMMON_TEXT } from '@/constants/commonText';
 import { SPACING, type TextVariant } from '@/design/tokens';
-import { formatNumber } from '@/utils/format';
+import { formatCompactNumber } from '@/utils/format';
 
-import { AppText, Caption } from './AppText';
-
-/** One decimal, or none from 1,000, so that a field value never exceeds five digits' width. */
-export function formatCompactNumber(value: number | null | undefined): string {
-  return formatNumber(value, Math.abs(value ?? 0) < 999.95 ? 1 : 0);
-}
+import { AppText } from './AppText';
 
 interface QuantityProps {
   readonly valueUt: number | null | undefined;
@@ -38,33 +33,7 @@ export function Quantity({ valueUt, variant, unitVariant = 'caption' }: Quantity
   );
 }
 
-interface StatisticRowProps {
-  readonly statistics: readonly { readonly label: string; readonly value: string }[];
-}
-
-/** Labelled values side by side. They wrap when the text is large. */
-export function StatisticRow({ statistics }: StatisticRowProps) {
-  return (
-    <View style={styles.statistics}>
-      {statistics.map(({ label, value }) => (
-        <View key={label} accessible>
-          <Caption isCompact>{label}</Caption>
-          <AppText variant="bodyMedium" isNumeric isCompact>
-            {value}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   quantity: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   value: { flexShrink: 1 },
-  statistics: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
 });

@@ -10,13 +10,13 @@ import { PressableScale } from './PressableScale';
 interface SegmentedControlProps<Value> {
   readonly label: string;
   readonly values: readonly Value[];
-  /** `null` selects no segment. */
-  readonly selectedValue: Value | null;
+  readonly selectedValue: Value;
   readonly getLabel: (value: Value) => string;
   readonly onSelect: (value: Value) => void;
   readonly isDisabled?: boolean;
 }
 
+/** It fills the width that its parent offers, so a parent in a row needs an explicit width. */
 export function SegmentedControl<Value extends string | number>(
   props: SegmentedControlProps<Value>,
 ) {

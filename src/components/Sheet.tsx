@@ -1,5 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,11 +27,12 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onDismiss, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   // The card's own margin and padding already clear most of the home indicator.
   const bottomMargin = Math.max(0, insets.bottom - SPACING.xl);
   return (
     <Animated.View
-      aria-modal
+      accessibilityViewIsModal
       role="dialog"
       entering={FadeIn.duration(MOTION.shortMs)}
       onAccessibilityEscape={onDismiss}

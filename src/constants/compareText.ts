@@ -34,7 +34,7 @@ export const COMPARE_TEXT = {
   chartTitle: 'Change along the pass, µT',
   chartLabel: 'Each pass’s change from its own median, from start to end',
   chartTicks: ['Start', 'Halfway', 'End'],
-  passes: 'Drag the handles to trim',
+  trimPrompt: 'Drag the handles to trim',
   describeSpan: (span: string) => `spans ${span}`,
   passProblems: { 'has-gap': 'Has a gap', 'too-short': 'Too short' },
   trimToLongestRun: 'Use the longest stretch without a gap',

@@ -35,8 +35,8 @@ export const AR_TEXT = {
     message: 'Point the camera at where you were scanning. Your points are kept.',
   },
   writeError: {
-    title: 'Paused: points can’t be saved',
-    message: 'Free up some storage, then tap Resume.',
+    title: 'Points can’t be saved',
+    message: 'Your iPhone’s storage may be full. Free some up and try again.',
   },
   guidance: {
     starting: 'Starting… move your iPhone slowly',

@@ -40,6 +40,10 @@ export const ENTRY_TEXT = {
     title: 'The data can’t be read',
     message: 'The file may be damaged. You can still share it, and look at it on a computer.',
   },
+  unreadablePass: {
+    title: 'A pass can’t be read',
+    message: 'Its file may be damaged. Go back and choose other recordings.',
+  },
   describeEntry(entry: Entry, rowNoun: 'row' | 'point', nowMs: number) {
     const parts = [
       formatStartTime(entry.startedAt, nowMs),

@@ -11,7 +11,7 @@ const SPACING_TOLERANCE_M = 1e-9;
 /** About a second of poses. Beyond that the sensor has stalled. */
 const MAXIMUM_PENDING_POSE_COUNT = 30;
 
-export function computeDistanceM(first: Position, second: Position): number {
+function computeDistanceM(first: Position, second: Position): number {
   return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
 }
 

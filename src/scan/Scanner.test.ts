@@ -189,7 +189,7 @@ describe('a write error', () => {
     expect(getState()).toMatchObject({ status: 'paused', hasWriteError: true });
   });
 
-  it('costs no point, and repeats none, once there is space', () => {
+  it('loses no point, and repeats none, once there is space', () => {
     app.device.disk.freeByteCount = Infinity;
     app.scanner.start();
     sendPoses(app, 2);
@@ -210,7 +210,7 @@ describe('a write error', () => {
 });
 
 describe('the point limit', () => {
-  it('stops sampling at 5,000 points for good, with one notice', () => {
+  it('stops sampling at 5,000 points permanently, with one notice', () => {
     sendPoses(app, MAXIMUM_POINT_COUNT + 5);
     app.scanner.start();
     sendPoses(app, 5);

@@ -20,11 +20,13 @@ import type { Scan } from './Scan';
 import { formatScanRow, type ScanPoint } from './scanCsv';
 
 export const MAXIMUM_POINT_COUNT = 5000;
+/** ARKit reports `limited` while it initializes. After this long that is a fault, such as darkness. */
+const INITIALIZATION_TIMEOUT_SECONDS = 5;
 
 export interface ScannerState {
   readonly status: 'idle' | 'scanning' | 'paused';
   readonly pointCount: number;
-  /** `starting` lasts until tracking is first normal. `failed` lasts until a new AR session. */
+  /** `starting` stands for the first seconds of `limited`. `failed` lasts until a new AR session. */
   readonly tracking: TrackingState | 'starting' | 'failed';
   readonly hasWriteError: boolean;
   /** The React key of the AR view. Each value has its own world origin and spheres. */
@@ -49,6 +51,7 @@ export class Scanner {
   readonly store = createStore<ScannerState>(() => ({ ...NEW_WORLD_STATE, worldId: 0 }));
   private scan: OpenScan | null = null;
   private undrawnPoints: ColoredPoint[] = [];
+  private firstPoseSeconds: number | null = null;
 
   constructor(
     private readonly services: Pick<Services, 'documents' | 'clock' | 'lifecycle'>,
@@ -88,12 +91,15 @@ export class Scanner {
   handlePose(pose: CameraPose): void {
     const { status, tracking } = this.store.getState();
     if (status === 'scanning' && tracking === 'normal') this.scan?.sampler.addPose(pose);
+    this.firstPoseSeconds ??= pose.timestampSeconds;
+    const hasTimedOut =
+      pose.timestampSeconds - this.firstPoseSeconds > INITIALIZATION_TIMEOUT_SECONDS;
+    if (tracking === 'starting' && hasTimedOut) this.store.setState({ tracking: 'limited' });
   }
 
   handleTrackingState(state: TrackingState): void {
     const { tracking } = this.store.getState();
-    // ARKit reports `notAvailable` and `limited` while it initializes, which is not a fault.
-    if (tracking === 'failed' || (tracking === 'starting' && state !== 'normal')) return;
+    if (tracking === 'failed' || (tracking === 'starting' && state === 'limited')) return;
     this.scan?.sampler.discardPendingPoses();
     this.store.setState({ tracking: state });
   }
@@ -180,6 +186,7 @@ export class Scanner {
   }
 
   private startNewWorld(): void {
+    this.firstPoseSeconds = null;
     this.undrawnPoints = [];
     this.store.setState(({ worldId }) => ({ ...NEW_WORLD_STATE, worldId: worldId + 1 }));
   }

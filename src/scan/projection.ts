@@ -96,7 +96,7 @@ export function createProjection(
   return { width, height, pointsPerMetre, project };
 }
 
-/** Returns the point nearest to a touch, if one is within reach. */
+/** Returns the point nearest to a touch, if it is within `PICK_RADIUS`. */
 export function pickPoint(
   points: readonly ScanPoint[],
   projection: Projection,

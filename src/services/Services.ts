@@ -27,4 +27,6 @@ export interface Services {
   readonly tonePlayer: TonePlayer;
   readonly createId: () => string;
   readonly openSystemSettings: () => void;
+  /** Sets the appearance of what iOS draws for the app, such as the share sheet. */
+  readonly setSystemAppearance: (appearance: 'system' | 'light' | 'dark') => void;
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
-import type { Catalog } from '@/storage/Catalog';
+import { type Catalog, getReadableEntries } from '@/storage/Catalog';
 import { findLineBoundary, readChunks } from '@/storage/textFiles';
 
 import type { Session } from './Session';
@@ -22,11 +22,8 @@ export class SummaryRebuilder {
 
   /** Rebuilds the sessions whose rows the launch could not count. */
   async rebuildUncounted(): Promise<void> {
-    const { entries, missingFileIds } = this.catalog.store.getState();
-    for (const { id, rowCount, state } of entries) {
-      if (rowCount === null && state !== 'recording' && !missingFileIds.has(id)) {
-        await this.rebuild(id);
-      }
+    for (const { id, rowCount } of getReadableEntries(this.catalog.store.getState())) {
+      if (rowCount === null) await this.rebuild(id);
     }
   }
 

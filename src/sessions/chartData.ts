@@ -1,4 +1,4 @@
-import { decimate, type Point } from '@/analysis/decimate';
+import { decimate, type Point } from '@/measurement/decimate';
 import { GAP_THRESHOLD_MS } from '@/measurement/Reading';
 import { clamp, findMinimum, type Interval } from '@/utils/math';
 

@@ -25,7 +25,6 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
-export type SampleRateHz = Settings['sampleRateHz'];
 export type CsvFormat = Settings['csvFormat'];
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -14,6 +14,8 @@ import { Catalog } from '@/storage/Catalog';
 import { FileExporter } from '@/storage/FileExporter';
 import type { Notice } from '@/utils/Notice';
 
+import { ToastStack } from './ToastStack';
+
 export type AppStores = ReturnType<typeof createAppStores>;
 
 export function createAppStores(services: Services) {
@@ -60,6 +62,7 @@ export function createAppStores(services: Services) {
   return {
     services,
     noticeStore,
+    toasts: new ToastStack(),
     settings,
     measurement,
     tone: new ToneController(services, measurement, settings, notify),

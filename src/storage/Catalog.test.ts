@@ -64,18 +64,18 @@ describe('a faulty index', () => {
     ['has an unknown version', '{"version":2,"entries":[]}'],
     ['has invalid entries', '{"version":1,"entries":[null,{"id":3}]}'],
     ['lacks entries', '{"version":1,"entries":[]}'],
-  ])('costs no entry if it %s', async (_, text) => {
+  ])('loses no entry if it %s', async (_, text) => {
     setIndex(text);
     expect(await readEntriesAfterRelaunch()).toEqual([cable, wall]);
   });
 
-  it('costs no entry if reading it rejects', async () => {
+  it('loses no entry if reading it rejects', async () => {
     const device = app.device.restart();
     device.keyValueStorage.readCondition = 'rejecting';
     expect(getEntries((await launchApp(device)).sessions)).toEqual([cable, wall]);
   });
 
-  it('costs no entry if reading it times out', async () => {
+  it('loses no entry if reading it times out', async () => {
     const device = app.device.restart();
     device.keyValueStorage.readCondition = 'hanging';
     const launch = launchApp(device);
@@ -197,5 +197,28 @@ describe('delete', () => {
     });
     expect(() => app.sessions.delete(wall.id)).toThrow();
     expect(getEntries(app.sessions)).toEqual([cable, wall]);
+  });
+});
+
+describe('a CSV that is unreadable when its recording stops', () => {
+  async function stopWithReadError() {
+    const app = await launchApp();
+    app.recorder.start('Wall');
+    app.device.clock.advance(3000);
+    jest.spyOn(app.services.documents, 'readBytes').mockImplementation(() => {
+      throw new Error('The file is locked.');
+    });
+    app.recorder.stop();
+    await flushPromises();
+    return app;
+  }
+
+  it('ends as failed', async () => {
+    expect(getEntries((await stopWithReadError()).sessions)).toMatchObject([{ state: 'failed' }]);
+  });
+
+  it('has its rows counted at the next launch', async () => {
+    const app = await relaunchApp(await stopWithReadError());
+    expect(getEntries(app.sessions)).toMatchObject([{ name: 'Wall', rowCount: 147 }]);
   });
 });

@@ -21,9 +21,22 @@ export interface CatalogState<Item> {
   readonly missingFileIds: ReadonlySet<string>;
 }
 
+/** Returns the finished entries whose file exists. */
+export function getReadableEntries<Item extends Entry>({
+  entries,
+  missingFileIds,
+}: CatalogState<Item>): Item[] {
+  return entries.filter(({ id, state }) => state !== 'recording' && !missingFileIds.has(id));
+}
+
 function sortNewestFirst<Item extends Entry>(entries: readonly Item[]): Item[] {
   // ISO timestamps in UTC sort as plain strings.
   return [...entries].sort((first, second) => (first.startedAt < second.startedAt ? 1 : -1));
+}
+
+/** False for an entry that is being recorded, or whose CSV could not be read when it ended. */
+function isMeasured(entry: Entry): boolean {
+  return entry.validByteLength > 0;
 }
 
 /** The list of one kind of entry. It keeps the files, the index and the store in agreement. */
@@ -57,7 +70,7 @@ export class Catalog<Item extends Entry> {
       // One unreadable file must not hide the other entries.
       tryRun(() => {
         const stored = indexedEntries.get(id) ?? this.entryFiles.readMetadata(id);
-        const entry = stored && stored.state !== 'recording' ? stored : this.recover(id, stored);
+        const entry = stored && isMeasured(stored) ? stored : this.recover(id, stored);
         if (entry === null) return;
         entries.push(entry);
         if (stored?.state === 'recording') interruptedEntries.push(entry);
@@ -106,7 +119,9 @@ export class Catalog<Item extends Entry> {
   finalize(id: string, endReason: EndReason): Item | null {
     const entry = this.getEntry(id);
     if (entry === undefined) return null;
-    const finalEntry = this.finalizeFiles(entry, endReason);
+    // If the CSV cannot be read now, the next launch measures it.
+    let finalEntry: Item | null = { ...entry, state: 'failed', endReason: 'write-error' };
+    tryRun(() => (finalEntry = this.finalizeFiles(entry, endReason)));
     this.replaceEntry(id, finalEntry);
     return finalEntry;
   }
@@ -173,7 +188,7 @@ export class Catalog<Item extends Entry> {
     const entries = (index?.entries ?? [])
       .flatMap((value) => this.format.schema.safeParse(value).data ?? [])
       // Recovery overwrites the metadata, so it must never start from a stale copy.
-      .filter(({ state }) => state !== 'recording');
+      .filter(isMeasured);
     return new Map(entries.map((entry) => [entry.id, entry]));
   }
 

@@ -21,6 +21,11 @@ export function formatNumber(value: number | null | undefined, decimalCount = 0)
   return Number(value.toFixed(decimalCount)) < 0 ? `−${digits}` : digits;
 }
 
+/** Uses one decimal, or none from 1,000, so that a field value needs at most four digits. */
+export function formatCompactNumber(value: number | null | undefined): string {
+  return formatNumber(value, Math.abs(value ?? 0) < 999.95 ? 1 : 0);
+}
+
 /** Joins the number and the unit with a no-break space. */
 export function formatMicrotesla(valueUt: number | null | undefined, decimalCount = 1): string {
   return `${formatNumber(valueUt, decimalCount)}\u00A0µT`;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
-import type { Interval } from '@/utils/math';
+import { clamp, type Interval } from '@/utils/math';
 
 import { useLayoutSize } from '../useLayoutSize';
 import { HorizontalLabels, VerticalLabels } from './AxisLabels';
@@ -20,6 +20,7 @@ import {
 
 /** Room for the line's width and the cursor's dot at the top and the bottom. */
 const VERTICAL_PADDING = 7;
+const DOT_SIZE = 12;
 const DASH_PATTERN = '5 5';
 
 export interface LineStyle {
@@ -98,18 +99,22 @@ export function LineChart(props: LineChartProps) {
               />
             ))}
             {cursor && <Path d={createColumn(cursor.x)} stroke={colors.textPrimary} />}
-            {cursor?.yValues.map((y, index) => (
-              <Circle
-                key={index}
-                cx={scaleX(cursor.x)}
-                cy={scaleY(y)}
-                r={5}
-                fill={colors.textPrimary}
-                stroke={colors.surface}
-                strokeWidth={2}
-              />
-            ))}
           </Svg>
+          {/* Views, because the drawing would clip a dot at either end. */}
+          {cursor?.yValues.map((y, index) => (
+            <View
+              key={index}
+              style={[
+                styles.dot,
+                {
+                  left: clamp(scaleX(cursor.x), 0, width),
+                  top: scaleY(y),
+                  backgroundColor: colors.textPrimary,
+                  borderColor: colors.surface,
+                },
+              ]}
+            />
+          ))}
           {props.renderOverlay?.(width)}
         </View>
         <HorizontalLabels labels={xLabels} scaleX={scaleX} width={width} />
@@ -145,5 +150,14 @@ export function LineSwatch({
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   plot: { position: 'absolute' },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    marginLeft: -DOT_SIZE / 2,
+    marginTop: -DOT_SIZE / 2,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 2,
+  },
   swatch: { flexShrink: 0 },
 });

@@ -1,8 +1,8 @@
 import Svg, { Path } from 'react-native-svg';
 
-import type { Point } from '@/analysis/decimate';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
+import type { Point } from '@/measurement/decimate';
 import type { Trace } from '@/sessions/trace';
 
 import { createPath, createScale, getVerticalExtent } from './chartGeometry';

@@ -1,4 +1,4 @@
-import type { Point } from '@/analysis/decimate';
+import type { Point } from '@/measurement/decimate';
 import { clamp, getRoundStep, type Interval } from '@/utils/math';
 
 /** Keeps sensor noise from filling a chart. */

@@ -64,6 +64,22 @@ describe('the camera', () => {
   });
 });
 
+it('keeps the screen awake only while it has focus', async () => {
+  const app = await openArField();
+  expect(app.device.keepAwakeTags.size).toBe(1);
+  await app.press('Back');
+  expect(app.device.keepAwakeTags.size).toBe(0);
+});
+
+it('shows the tracking banner when tracking is still limited after starting', async () => {
+  const app = await openArField();
+  app.device.arPose.tracking = 'limited';
+  await app.advance(2000);
+  expect(screen.getByText(/^Starting…/)).toBeOnTheScreen();
+  await app.advance(4000);
+  expect(screen.getByText('Limited tracking – move slowly')).toBeOnTheScreen();
+});
+
 describe('sampling', () => {
   it('acceptance check 6: a weak field adds no points at 100 µT, and adds some at 2 µT', async () => {
     const app = await startScan({ arThresholdUt: 100 });
@@ -187,7 +203,7 @@ describe('saving', () => {
     const app = await startScan();
     app.device.disk.freeByteCount = 0;
     await app.advance(1000);
-    expect(screen.getByText('Paused: points can’t be saved')).toBeOnTheScreen();
+    expect(screen.getByText('Points can’t be saved')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 });

@@ -22,9 +22,9 @@ function useCameraPermission(): [CameraPermission | null, () => void] {
   const [permission, setPermission] = useState<CameraPermission | null>(null);
   useFocusedSubscription(
     useCallback(() => {
-      const check = () => void arPose.getCameraPermission().then(setPermission);
-      check();
-      return lifecycle.subscribe((state) => state === 'active' && check());
+      const checkPermission = () => void arPose.getCameraPermission().then(setPermission);
+      checkPermission();
+      return lifecycle.subscribe((state) => state === 'active' && checkPermission());
     }, [arPose, lifecycle]),
   );
   return [permission, () => void arPose.requestCameraPermission().then(setPermission)];

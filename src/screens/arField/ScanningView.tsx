@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GlassPill } from '@/components/GlassPill';
 import { HeaderButton } from '@/components/HeaderButton';
+import { Icon } from '@/components/Icon';
 import { MEASUREMENT_TEXT } from '@/constants/measurementText';
 import { AR_TEXT } from '@/constants/scanText';
 import { layout } from '@/design/layout';
-import { SPACING } from '@/design/tokens';
+import { SIZE, SPACING } from '@/design/tokens';
 import { MessageScreen } from '@/screens/shared/MessageScreen';
 import { Screen } from '@/screens/shared/Screen';
 import { ScreenHeader } from '@/screens/shared/ScreenHeader';
@@ -49,6 +51,7 @@ function ScanStatus() {
   const { status, pointCount } = useFocusedStore(useAppStores().scanner.store, (state) => state);
   return (
     <GlassPill style={styles.status}>
+      {status === 'scanning' && <Icon icon={CircleDot} size={SIZE.smallIcon} />}
       <AppText variant="captionMedium" isNumeric isCompact numberOfLines={1}>
         {AR_TEXT.describeStatus(AR_TEXT.statuses[status], pointCount)}
       </AppText>

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDeviceWith, recordSession, renderApp, setDelta } from '@dev/testing/renderApp';
+import { getSummaryPath } from '@/sessions/summaryFile';
+import { DOCUMENTS_URI } from '@dev/fakes/FakeDevice';
+import { createDeviceWith, recordDelta, renderApp, setDelta } from '@dev/testing/renderApp';
 
 const createBump =
   (centerSeconds, heightUt = 40) =>
@@ -13,7 +15,7 @@ async function compare(...passes) {
   const device = await createDeviceWith((stores, first) =>
     passes.forEach((pass, index) => {
       const session = Array.isArray(pass)
-        ? recordSession(stores, first, `Pass ${index + 1}`, ...pass)
+        ? recordDelta(stores, first, `Pass ${index + 1}`, ...pass)
         : pass(stores, first);
       ids.push(session.id);
     }),
@@ -80,6 +82,21 @@ it('gives the reason for a pass of one row', async () => {
     return recorder.stop();
   });
   expect(screen.getByText('A pass is too short')).toBeOnTheScreen();
+});
+
+it('scores a pass whose CSV became shorter than its summary', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await compare(PASS, (stores, device) => {
+    const session = recordDelta(stores, device, 'Shortened', 60_000, createBump(3));
+    const uri = `${DOCUMENTS_URI}/${session.filePath}`;
+    const lines = device.disk.getText(uri).split('\n');
+    device.disk.setContent(uri, `${lines.slice(0, 300).join('\n')}\n`);
+    device.disk.files.delete(`${DOCUMENTS_URI}/${getSummaryPath(session.id, 0)}`);
+    return session;
+  });
+  await app.advance(1000);
+  expect(screen.getByText('The pattern repeats')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
 
 it('offers a way back when the recordings are gone', async () => {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { MAXIMUM_PASS_COUNT, MINIMUM_PASS_COUNT } from '@/analysis/comparePasses';
 import { PASS_POINT_COUNT } from '@/analysis/resamplePass';
@@ -19,6 +19,7 @@ import { ScreenHeader } from '@/screens/shared/ScreenHeader';
 import { SummaryBoundary } from '@/screens/shared/SummaryBoundary';
 import type { Session } from '@/sessions/Session';
 import { useAppStores } from '@/state/AppStoresContext';
+import { getReadableEntries } from '@/storage/Catalog';
 import { computeMedian } from '@/utils/math';
 
 import { PassRow } from './PassRow';
@@ -60,7 +61,7 @@ function Comparison({ sessions }: { readonly sessions: readonly Session[] }) {
       <ScrollView style={styles.scroll} contentContainerStyle={[styles.content, { paddingBottom }]}>
         <PassChart passes={passes} />
         <Caption role="heading" variant="captionMedium">
-          {COMPARE_TEXT.passes}
+          {COMPARE_TEXT.trimPrompt}
         </Caption>
         <GroupedCard>
           {passes.map((pass) => (
@@ -78,19 +79,13 @@ function Comparison({ sessions }: { readonly sessions: readonly Session[] }) {
 }
 
 export function CompareScreen() {
-  const catalog = useAppStores().sessions;
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
-  const [sessions] = useState(() => {
-    const { entries, missingFileIds } = catalog.store.getState();
-    const requestedIds = ids.split(',');
-    return entries
-      .filter(
-        ({ id, state }) =>
-          requestedIds.includes(id) && state !== 'recording' && !missingFileIds.has(id),
-      )
-      .slice(0, MAXIMUM_PASS_COUNT)
-      .reverse();
-  });
+  const requestedIds = ids.split(',');
+  // A summary rebuild updates its entry, so the entries must come from the store.
+  const sessions = getReadableEntries(useStore(useAppStores().sessions.store))
+    .filter(({ id }) => requestedIds.includes(id))
+    .slice(0, MAXIMUM_PASS_COUNT)
+    .reverse();
 
   if (sessions.length < MINIMUM_PASS_COUNT) {
     return (
@@ -105,7 +100,7 @@ export function CompareScreen() {
   return (
     <Screen header={<ScreenHeader center={COMPARE_TEXT.title} />} contentMode="list">
       <View style={styles.body}>
-        <SummaryBoundary>
+        <SummaryBoundary problem="unreadablePass">
           <Comparison sessions={sessions} />
         </SummaryBoundary>
       </View>

@@ -50,7 +50,7 @@ export function ScoreCard({ passes }: { readonly passes: readonly Pass[] }) {
       </View>
       {/* The height is reserved, so that a new verdict does not move the handle being dragged. */}
       <Caption isCompact style={{ minHeight: lineCount * TYPOGRAPHY.caption.lineHeight }}>
-        {suggestsThirdPass && repeatability !== undefined
+        {suggestsThirdPass && repeatability !== undefined && name !== 'low-correlation'
           ? `${message} ${COMPARE_TEXT.suggestThirdPass}`
           : message}
       </Caption>

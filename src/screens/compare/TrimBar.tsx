@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -30,6 +31,7 @@ export function TrimBar({ pass, onTrim }: TrimBarProps) {
   const { session, lineStyle, fullRangeMs, trimmedRangeMs } = pass;
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize({ width: 300, height: SIZE.touchTarget });
+  const [draggedEdge, setDraggedEdge] = useState<keyof Interval>('min');
   const scaleX = createScale(fullRangeMs, HANDLE_WIDTH, width - HANDLE_WIDTH);
   const scaleTime = createScale(
     { min: HANDLE_WIDTH, max: width - HANDLE_WIDTH },
@@ -48,7 +50,8 @@ export function TrimBar({ pass, onTrim }: TrimBarProps) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-    .onUpdate(({ x }) => moveEdge(scaleTime(x) < (min + max) / 2 ? 'min' : 'max', scaleTime(x)));
+    .onBegin(({ x }) => setDraggedEdge(scaleTime(x) < (min + max) / 2 ? 'min' : 'max'))
+    .onUpdate(({ x }) => moveEdge(draggedEdge, scaleTime(x)));
 
   const color = colors[lineStyle.color];
   const [left, right] = [scaleX(min), scaleX(max)];

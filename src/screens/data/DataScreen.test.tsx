@@ -167,6 +167,19 @@ describe('recording', () => {
     expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
   });
 
+  it('removes the write error when a new recording starts', async () => {
+    const app = await startRecording();
+    await app.advance(2000);
+    app.device.disk.freeByteCount = 0;
+    await app.advance(1000);
+    app.device.disk.freeByteCount = Infinity;
+
+    await app.press('Start recording');
+    await app.press('Start');
+
+    expect(screen.queryByText('Recording stopped')).toBeNull();
+  });
+
   it('adds a marker with one tap', async () => {
     const app = await startRecording();
     await app.advance(1000);

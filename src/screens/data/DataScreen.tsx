@@ -28,7 +28,7 @@ interface NewRecordingSheetProps {
 }
 
 function NewRecordingSheet({ previousPassId, onClose }: NewRecordingSheetProps) {
-  const { recorder, sessions } = useAppStores();
+  const { recorder, sessions, toasts } = useAppStores();
   const previousPass = sessions.getEntry(previousPassId ?? '');
   const names = sessions.store.getState().entries.map(({ name }) => name);
   return (
@@ -39,7 +39,10 @@ function NewRecordingSheet({ previousPassId, onClose }: NewRecordingSheetProps) 
       placeholder={recorder.getDefaultName()}
       isOptional
       submitLabel={DATA_TEXT.confirmStart}
-      onSubmit={(name) => recorder.start(name)}
+      onSubmit={(name) => {
+        toasts.clear();
+        return recorder.start(name);
+      }}
       onClose={onClose}
     />
   );
@@ -84,7 +87,7 @@ function DataView() {
         </>
       }
       sheet={nameSheet || explanationSheet}
-      hidesStatusBars
+      hidesBanners
     >
       <LiveChartCard onExplain={setExplainedValue} />
       <ComponentTiles onExplain={setExplainedValue} />

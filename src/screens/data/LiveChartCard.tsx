@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { decimate } from '@/analysis/decimate';
 import { Caption } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { HORIZONTAL_LABEL_HEIGHT } from '@/components/chart/AxisLabels';
@@ -12,6 +11,7 @@ import { COMMON_TEXT } from '@/constants/commonText';
 import { DATA_TEXT, VALUE_TEXT } from '@/constants/dataText';
 import { layout } from '@/design/layout';
 import { SPACING } from '@/design/tokens';
+import { decimate } from '@/measurement/decimate';
 import { HISTORY_DURATION_MS } from '@/measurement/ReadingHistory';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useMeasurement } from '@/state/hooks';
@@ -72,13 +72,15 @@ export function LiveChartCard({ onExplain }: ExplainableProps) {
         <Caption aria-hidden isCompact style={[layout.shrink, styles.label]}>
           {VALUE_TEXT.magnitude.label}
         </Caption>
-        <SegmentedControl
-          label={DATA_TEXT.chartMode}
-          values={CHART_MODES}
-          selectedValue={mode}
-          getLabel={(value) => DATA_TEXT.chartModes[value]}
-          onSelect={setMode}
-        />
+        <View style={styles.modes}>
+          <SegmentedControl
+            label={DATA_TEXT.chartMode}
+            values={CHART_MODES}
+            selectedValue={mode}
+            getLabel={(value) => DATA_TEXT.chartModes[value]}
+            onSelect={setMode}
+          />
+        </View>
       </View>
       <MagnitudeReadout onExplain={onExplain} />
       {mode === 'trace' ? <LiveTrace /> : <LiveSpectrum chartHeight={CHART_HEIGHT} />}
@@ -89,5 +91,6 @@ export function LiveChartCard({ onExplain }: ExplainableProps) {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, gap: SPACING.xs },
   heading: { marginBottom: -SPACING.md, marginRight: -SPACING.xs, zIndex: 1 },
+  modes: { width: 180 },
   label: { marginTop: SPACING.xs },
 });

@@ -6,7 +6,6 @@ import { AppText, Caption } from '@/components/AppText';
 import { Card, GroupedCard } from '@/components/Card';
 import { Badge } from '@/components/Chip';
 import { PressableScale } from '@/components/PressableScale';
-import { formatCompactNumber } from '@/components/Quantity';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { DATA_TEXT, VALUE_TEXT, type ValueName } from '@/constants/dataText';
 import { SPECTRUM_TEXT } from '@/constants/spectrumText';
@@ -16,7 +15,7 @@ import { COMPONENT_COLORS, RADIUS, SIZE, SPACING } from '@/design/tokens';
 import { computeVectorChange, FIELD_COMPONENTS } from '@/measurement/Reading';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useMeasurement, useSetting } from '@/state/hooks';
-import { formatNumber } from '@/utils/format';
+import { formatCompactNumber, formatNumber } from '@/utils/format';
 
 export interface ExplainableProps {
   readonly onExplain: (name: ValueName) => void;

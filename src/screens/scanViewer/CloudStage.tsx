@@ -118,6 +118,6 @@ export function CloudStage({ cloud, rangeUt, selectedPoint, onSelect }: CloudSta
 
 const styles = StyleSheet.create({
   stage: { flex: 1, minHeight: 220 },
-  views: { alignSelf: 'center', minWidth: 220 },
+  views: { alignSelf: 'center', width: 240 },
   canvas: { flex: 1, marginHorizontal: -SIZE.screenMargin },
 });

@@ -19,7 +19,7 @@ interface ChartGesturesProps {
 export function ChartGestures(props: ChartGesturesProps) {
   const { plotWidth, fullRangeMs, onRangeChange, onScrub } = props;
   const scrubTo = ({ x }: { readonly x: number }) => onScrub(clamp(x / plotWidth, 0, 1));
-  const transform = (change: Parameters<typeof transformRange>[2]) =>
+  const changeRange = (change: Parameters<typeof transformRange>[2]) =>
     onRangeChange((rangeMs) => transformRange(rangeMs, fullRangeMs, change));
 
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCRUB_ACTIVATION_DISTANCE).onEnd(scrubTo);
@@ -32,12 +32,12 @@ export function ChartGestures(props: ChartGesturesProps) {
   const move = Gesture.Pan()
     .runOnJS(true)
     .minPointers(2)
-    .onChange(({ changeX }) => transform({ shiftFraction: -changeX / plotWidth }));
+    .onChange(({ changeX }) => changeRange({ shiftFraction: -changeX / plotWidth }));
   const zoom = Gesture.Pinch()
     .withTestId('chart-zoom')
     .runOnJS(true)
     .onChange(({ scaleChange, focalX }) =>
-      transform({ factor: scaleChange, anchorFraction: focalX / plotWidth }),
+      changeRange({ factor: scaleChange, anchorFraction: focalX / plotWidth }),
     );
 
   return (

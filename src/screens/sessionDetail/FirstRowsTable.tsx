@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { formatCompactNumber } from '@/components/Quantity';
 import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { layout } from '@/design/layout';
 import { type ColorName, SPACING } from '@/design/tokens';
 import type { SessionReader } from '@/sessions/SessionReader';
-import { formatNumber } from '@/utils/format';
+import { formatCompactNumber, formatNumber } from '@/utils/format';
 
 const ROW_COUNT = 20;
 

@@ -11,21 +11,18 @@ import { getPassStem } from '@/sessions/passNames';
 import type { Session } from '@/sessions/Session';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useFocusedStore, useIsRecording, useIsSensorAvailable } from '@/state/hooks';
+import { getReadableEntries } from '@/storage/Catalog';
 
 /** Offers another pass, and a comparison with the latest passes of the same name. */
 export function PassActions({ session }: { readonly session: Session }) {
   const openData = useOpenData();
   const isRecording = useIsRecording();
   const canRecord = useIsSensorAvailable() && !isRecording;
-  const { entries, missingFileIds } = useFocusedStore(
-    useAppStores().sessions.store,
-    (state) => state,
-  );
+  const sessions = useFocusedStore(useAppStores().sessions.store, (state) => state);
   const stem = getPassStem(session.name);
-  const otherPassIds = entries
-    .filter(({ name }) => name.startsWith(stem) && getPassStem(name) === stem)
+  const otherPassIds = getReadableEntries(sessions)
     .filter(
-      ({ id, state }) => id !== session.id && state !== 'recording' && !missingFileIds.has(id),
+      ({ id, name }) => id !== session.id && name.startsWith(stem) && getPassStem(name) === stem,
     )
     .map(({ id }) => id);
   const passIds = [session.id, ...otherPassIds].slice(0, MAXIMUM_PASS_COUNT);

@@ -2,18 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSummaryPath } from '@/sessions/summaryFile';
 import { DOCUMENTS_URI } from '@dev/fakes/FakeDevice';
-import { createDeviceWith, recordSession, renderApp, setDelta } from '@dev/testing/renderApp';
+import { createDeviceWith, recordDelta, renderApp, setDelta } from '@dev/testing/renderApp';
 
 const getSpike = (seconds) => (Math.abs(seconds - 2) < 0.005 ? 40 : 0);
 
-async function openSession(record = (stores, device) => recordSession(stores, device, 'Wall')) {
+async function openSession(record = (stores, device) => recordDelta(stores, device, 'Wall')) {
   const app = await renderApp('/sessions', await createDeviceWith(record));
   await app.press(/^Wall/);
   return app;
 }
 
 const openLongSession = () =>
-  openSession((stores, device) => recordSession(stores, device, 'Wall', 120_000, getSpike));
+  openSession((stores, device) => recordDelta(stores, device, 'Wall', 120_000, getSpike));
 
 const getSharedText = ({ device }) => device.disk.getText(device.sharedFiles.at(-1).uri);
 const getCursorText = () =>
@@ -54,7 +54,7 @@ describe('content', () => {
   it('rebuilds a missing summary, with progress, and then shows the chart', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const app = await openSession((stores, device) => {
-      const { id } = recordSession(stores, device, 'Wall', 120_000, getSpike);
+      const { id } = recordDelta(stores, device, 'Wall', 120_000, getSpike);
       device.disk.files.delete(`${DOCUMENTS_URI}/${getSummaryPath(id, 0)}`);
     });
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();

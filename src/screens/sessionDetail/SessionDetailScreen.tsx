@@ -15,8 +15,9 @@ import { END_REASON_TEXT, ENTRY_TEXT, SHARE_TEXT } from '@/constants/sessionsTex
 import { SETTINGS_TEXT } from '@/constants/settingsText';
 import { layout } from '@/design/layout';
 import { SPACING } from '@/design/tokens';
-import { EntryNotFoundScreen, EntryProblem, RenameSheet } from '@/screens/shared/EntryViews';
+import { EntryNotFoundScreen, EntryProblem } from '@/screens/shared/EntryProblem';
 import { goBack } from '@/screens/shared/navigation';
+import { RenameSheet } from '@/screens/shared/RenameSheet';
 import { Screen } from '@/screens/shared/Screen';
 import { LargeTitle, ScreenHeader } from '@/screens/shared/ScreenHeader';
 import { SummaryBoundary } from '@/screens/shared/SummaryBoundary';
@@ -31,9 +32,11 @@ import { useAppStores } from '@/state/AppStoresContext';
 import { useSetting } from '@/state/hooks';
 
 import { FirstRowsTable } from './FirstRowsTable';
-import { MarkerList, MarkerSheet, useMarkers } from './Markers';
+import { MarkerList } from './MarkerList';
+import { MarkerSheet } from './MarkerSheet';
 import { PassActions } from './PassActions';
 import { SessionChartCard } from './SessionChartCard';
+import { useMarkers } from './useMarkers';
 
 interface SessionContentProps {
   readonly session: Session;
@@ -153,7 +156,7 @@ function SessionView({ session, isFileMissing }: SessionViewProps) {
       {isFileMissing ? (
         <EntryProblem problem="fileMissing" />
       ) : (
-        <SummaryBoundary>
+        <SummaryBoundary problem="unreadable">
           <SessionContent
             session={session}
             markers={markers}

@@ -6,7 +6,6 @@ import { AppText, Caption } from '@/components/AppText';
 import { HORIZONTAL_LABEL_HEIGHT } from '@/components/chart/AxisLabels';
 import { type AxisLabel, getMultiples, getTimeStepMs } from '@/components/chart/chartGeometry';
 import { LineChart, LineSwatch } from '@/components/chart/LineChart';
-import { formatCompactNumber } from '@/components/Quantity';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { layout } from '@/design/layout';
@@ -16,7 +15,12 @@ import { createSeriesLines, findRowNear, readVisibleSpans } from '@/sessions/cha
 import type { Marker } from '@/sessions/markers';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { SERIES_KEYS, type Span } from '@/sessions/Span';
-import { formatDuration, formatMicrotesla, formatOffset } from '@/utils/format';
+import {
+  formatCompactNumber,
+  formatDuration,
+  formatMicrotesla,
+  formatOffset,
+} from '@/utils/format';
 import { clamp, type Interval } from '@/utils/math';
 
 import { ChartGestures } from './ChartGestures';

@@ -13,7 +13,7 @@ import { useAppStores } from '@/state/AppStoresContext';
 import type { Entry } from '@/storage/Entry';
 import { formatMicrotesla } from '@/utils/format';
 
-import { EntryRow } from './EntryRow';
+import { SwipeableRow } from './SwipeableRow';
 
 function getBadge({ state, endReason }: Entry, isFileMissing: boolean): string | undefined {
   if (isFileMissing) return SESSIONS_TEXT.badges.missing;
@@ -39,7 +39,7 @@ export function RecordingRow({ session, isFileMissing, selectedIds, onToggle }: 
   const isChecked = selectedIds?.includes(session.id);
   const isSelectionFull = selectedIds?.length === MAXIMUM_PASS_COUNT && !isChecked;
   return (
-    <EntryRow
+    <SwipeableRow
       entry={session}
       badge={getBadge(session, isFileMissing)}
       detail={ENTRY_TEXT.describeEntry(session, 'row', services.clock.getTimeMs())}
@@ -49,7 +49,7 @@ export function RecordingRow({ session, isFileMissing, selectedIds, onToggle }: 
       onDelete={isRecording || selectedIds ? undefined : () => confirmDelete(session)}
     >
       {!isFileMissing && session.trace.length > 0 && <Sparkline trace={session.trace} />}
-    </EntryRow>
+    </SwipeableRow>
   );
 }
 
@@ -62,7 +62,7 @@ export function ScanRow({ scan, isFileMissing }: ScanRowProps) {
   const { scans, services } = useAppStores();
   const confirmDelete = useConfirmDelete(scans);
   return (
-    <EntryRow
+    <SwipeableRow
       entry={scan}
       badge={getBadge(scan, isFileMissing)}
       detail={ENTRY_TEXT.describeEntry(scan, 'point', services.clock.getTimeMs())}
@@ -73,6 +73,6 @@ export function ScanRow({ scan, isFileMissing }: ScanRowProps) {
         {formatMicrotesla(scan.strongestDeltaUt, 0)}
       </AppText>
       <Caption isCompact>{SCAN_VIEWER_TEXT.strongest}</Caption>
-    </EntryRow>
+    </SwipeableRow>
   );
 }

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DOCUMENTS_URI } from '@dev/fakes/FakeDevice';
-import { createDeviceWith, recordSession, renderApp } from '@dev/testing/renderApp';
+import { createDeviceWith, recordDelta, renderApp } from '@dev/testing/renderApp';
 
 async function openWithSessions(names, path = '/sessions') {
   const device = await createDeviceWith((stores, first) =>
-    names.forEach((name) => recordSession(stores, first, name, 500)),
+    names.forEach((name) => recordDelta(stores, first, name, 500)),
   );
   return renderApp(path, device);
 }
@@ -72,7 +72,7 @@ it('shows a recording that a kill ended as interrupted', async () => {
 
 it('marks an entry whose file is missing', async () => {
   const device = await createDeviceWith((stores, first) => {
-    first.disk.files.delete(`${DOCUMENTS_URI}/${recordSession(stores, first, 'Wall').filePath}`);
+    first.disk.files.delete(`${DOCUMENTS_URI}/${recordDelta(stores, first, 'Wall').filePath}`);
   });
   const app = await renderApp('/sessions', device);
   await app.press(/^Wall, File missing/);
@@ -85,6 +85,12 @@ describe('selecting passes', () => {
     await app.press('Compare');
     await app.press(/^First/, 'checkbox');
     expect(screen.getByRole('button', { name: 'Select 2 to 5 recordings' })).toBeDisabled();
+  });
+
+  it('does not count the active recording', async () => {
+    const app = await openWithSessions(['First']);
+    await app.run(() => app.stores.recorder.start('Live'));
+    expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
   });
 
   it('allows five recordings at most', async () => {

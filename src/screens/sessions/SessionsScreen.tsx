@@ -17,6 +17,7 @@ import { Screen } from '@/screens/shared/Screen';
 import { LargeTitle, ScreenHeader } from '@/screens/shared/ScreenHeader';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useFocusedStore } from '@/state/hooks';
+import { getReadableEntries } from '@/storage/Catalog';
 
 import { EntryList } from './EntryList';
 import { RecordingRow, ScanRow } from './EntryRows';
@@ -39,8 +40,9 @@ export function SessionsScreen() {
   /** `null` unless the user is choosing passes to compare. */
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
 
-  const canCompare = kind === 'recordings' && sessions.entries.length >= MINIMUM_PASS_COUNT;
-  const compareButton = canCompare && (
+  const canCompare =
+    kind === 'recordings' && getReadableEntries(sessions).length >= MINIMUM_PASS_COUNT;
+  const compareButton = (canCompare || selectedIds) && (
     <HeaderButton
       label={selectedIds ? COMMON_TEXT.cancel : SESSIONS_TEXT.compare}
       icon={selectedIds ? X : Layers}

@@ -29,6 +29,12 @@ it('switches to the dark theme', async () => {
   expect(screen.getByText('Settings')).toHaveStyle({ color: COLORS.dark.textPrimary });
 });
 
+it('applies the appearance to what iOS draws', async () => {
+  const app = await renderApp('/settings');
+  await app.press('Dark', 'radio');
+  expect(app.device.systemAppearance).toBe('dark');
+});
+
 it('plays no haptic once haptics are off', async () => {
   const app = await renderApp('/settings');
   await app.press('20 Hz', 'radio');

@@ -109,7 +109,7 @@ function AppearanceSection() {
           <Caption>{SETTINGS_TEXT.hapticsDetail}</Caption>
         </View>
         <Switch
-          aria-label={SETTINGS_TEXT.haptics}
+          accessibilityLabel={SETTINGS_TEXT.haptics}
           value={useSetting('hapticsEnabled')}
           onValueChange={(hapticsEnabled) => settings.update({ hapticsEnabled })}
           trackColor={{ true: colors.brand }}

@@ -13,17 +13,17 @@ interface MessageScreenProps {
   readonly icon: LucideIcon;
   readonly text: { readonly title: string; readonly message: string };
   readonly action: Action;
-  readonly hidesStatusBars?: boolean;
+  readonly hidesBanners?: boolean;
 }
 
-/** Replaces a screen that cannot do its job, and offers the way on. */
+/** Replaces an unavailable screen with the reason and one action. */
 export function MessageScreen({ screenTitle, icon, text, action, ...props }: MessageScreenProps) {
   return (
     <Screen
       header={<ScreenHeader center={screenTitle} />}
       backdrop={<AmbientBackground />}
       footer={<Button {...action} />}
-      hidesStatusBars={props.hidesStatusBars}
+      hidesBanners={props.hidesBanners}
     >
       <MessageView
         illustration={<IconTile icon={icon} size={MESSAGE_ICON_SIZE} />}

@@ -27,12 +27,12 @@ interface ScreenProps extends PropsWithChildren {
   readonly contentMode?: 'scroll' | 'fixed' | 'list';
   readonly isBackGestureDisabled?: boolean;
   /** For a screen that shows the recording, or the missing magnetometer, in its own way. */
-  readonly hidesStatusBars?: boolean;
+  readonly hidesBanners?: boolean;
 }
 
 /** The frame of every screen: safe areas, status bar, recording bar and sensor banner. */
 export function Screen({ header, footer, backdrop, sheet, children, ...options }: ScreenProps) {
-  const { contentMode = 'scroll', isBackGestureDisabled, hidesStatusBars } = options;
+  const { contentMode = 'scroll', isBackGestureDisabled, hidesBanners } = options;
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -50,8 +50,8 @@ export function Screen({ header, footer, backdrop, sheet, children, ...options }
       <View aria-hidden={Boolean(sheet)} style={layout.fill}>
         <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
           {header}
-          {!hidesStatusBars && <RecordingBar />}
-          {!hidesStatusBars && !isSensorAvailable && (
+          {!hidesBanners && <RecordingBar />}
+          {!hidesBanners && !isSensorAvailable && (
             <Banner title={MEASUREMENT_TEXT.unavailable.title} />
           )}
           {hasFades && <EdgeFade edge="bottom" />}

@@ -21,7 +21,7 @@ export function SensorGate({ screenTitle, children }: SensorGateProps) {
       icon={Magnet}
       text={text}
       action={{ label: text.openSessions, onPress: () => router.replace('/sessions') }}
-      hidesStatusBars
+      hidesBanners
     />
   );
 }

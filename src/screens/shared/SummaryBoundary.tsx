@@ -1,5 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -12,7 +12,7 @@ import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { SummaryError } from '@/sessions/summaryFile';
 import { useAppStores } from '@/state/AppStoresContext';
 
-import { EntryProblem } from './EntryViews';
+import { EntryProblem, type EntryProblemProps } from './EntryProblem';
 
 interface SummaryRebuildProps {
   readonly sessionId: string;
@@ -45,16 +45,16 @@ function SummaryRebuild({ sessionId, onRebuilt }: SummaryRebuildProps) {
 
 /**
  * Damage can surface in any read, such as a deep zoom. When a child throws `SummaryError`, this
- * rebuilds that summary and then renders the children again.
+ * rebuilds that summary and then renders the children again. Any other error shows `problem`.
  */
-export function SummaryBoundary({ children }: PropsWithChildren) {
+export function SummaryBoundary({ problem, children }: EntryProblemProps) {
   return (
     <ErrorBoundary
       renderFallback={(error, retry) =>
         error instanceof SummaryError ? (
           <SummaryRebuild sessionId={error.sessionId} onRebuilt={retry} />
         ) : (
-          <EntryProblem problem="unreadable" />
+          <EntryProblem problem={problem} />
         )
       }
     >

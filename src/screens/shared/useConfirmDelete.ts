@@ -6,20 +6,18 @@ import type { Entry } from '@/storage/Entry';
 import { tryRun } from '@/utils/tryRun';
 
 import { useActionMenu } from './useActionMenu';
-import { useToast } from './useToast';
 
 /** Returns a function that asks, and then deletes a recording or a scan. */
 export function useConfirmDelete(
   catalog: Pick<Catalog<Entry>, 'delete'>,
 ): (entry: Entry, onDeleted?: () => void) => void {
-  const { playHaptic } = useAppStores();
+  const { playHaptic, toasts } = useAppStores();
   const showMenu = useActionMenu();
-  const showToast = useToast();
 
   return (entry, onDeleted) => {
     const deleteEntry = () => {
       if (!tryRun(() => catalog.delete(entry.id))) {
-        showToast({ ...ENTRY_TEXT.deleteFailed, isError: true });
+        toasts.show({ ...ENTRY_TEXT.deleteFailed, isError: true });
         return;
       }
       playHaptic('confirmation');

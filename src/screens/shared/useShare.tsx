@@ -12,7 +12,6 @@ import type { Entry } from '@/storage/Entry';
 import type { ExportOptions, ExportResult, TextExport } from '@/storage/FileExporter';
 
 import { type MenuAction, useActionMenu } from './useActionMenu';
-import { useToast } from './useToast';
 
 export interface Share {
   shareCsv(entry: Entry, format: CsvFormat): void;
@@ -24,9 +23,8 @@ export interface Share {
 }
 
 export function useShare(): Share {
-  const { exporter, settings } = useAppStores();
+  const { exporter, settings, toasts } = useAppStores();
   const showMenu = useActionMenu();
-  const showToast = useToast();
   const lastFormat = useSetting('csvFormat');
   const [percent, setPercent] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
@@ -35,6 +33,7 @@ export function useShare(): Share {
   async function runExport(start: (options: ExportOptions) => Promise<ExportResult>) {
     if (controllerRef.current !== null) return;
     controllerRef.current = new AbortController();
+    toasts.clear();
     const result = await start({
       signal: controllerRef.current.signal,
       onProgress: (fraction) => setPercent(fraction < 1 ? Math.floor(fraction * 100) : null),
@@ -43,7 +42,7 @@ export function useShare(): Share {
     setPercent(null);
     // The share sheet reports cancelling as success, so success shows no toast.
     if (result === 'failed' || result === 'sharing-unavailable') {
-      showToast({ ...SHARE_TEXT.errors[result], isError: true });
+      toasts.show({ ...SHARE_TEXT.errors[result], isError: true });
     }
   }
 

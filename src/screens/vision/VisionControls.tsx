@@ -10,20 +10,18 @@ import { layout } from '@/design/layout';
 import { SPACING } from '@/design/tokens';
 import { RangeSlider } from '@/screens/shared/RangeSlider';
 import { useActionMenu } from '@/screens/shared/useActionMenu';
-import { useToast } from '@/screens/shared/useToast';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useLiveRangeUt, useSetting } from '@/state/hooks';
 
 export function VisionControls() {
-  const { measurement, settings } = useAppStores();
+  const { measurement, settings, toasts } = useAppStores();
   const rangeUt = useLiveRangeUt();
   const audioEnabled = useSetting('audioEnabled');
   const showMenu = useActionMenu();
-  const showToast = useToast();
 
   const reset = () => {
     measurement.reset();
-    showToast(VISION_TEXT.resetDone);
+    toasts.show(VISION_TEXT.resetDone);
   };
   const confirmReset = () =>
     showMenu({

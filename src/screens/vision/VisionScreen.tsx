@@ -22,6 +22,7 @@ import {
   useKeepAwake,
   useLiveRangeUt,
   useMeasurement,
+  useSensor,
 } from '@/state/hooks';
 
 import { DeltaReadout } from './DeltaReadout';
@@ -43,6 +44,7 @@ function VisionView() {
   const { tone } = useAppStores();
   const openData = useOpenData();
   const rangeUt = useLiveRangeUt();
+  useSensor();
   useKeepAwake('vision');
   useFocusedSubscription(useCallback(() => tone.activate(), [tone]));
   useSpokenDelta();

@@ -48,7 +48,7 @@ function DeleteAction({ progress, onPress }: DeleteActionProps) {
   );
 }
 
-interface EntryRowProps extends PropsWithChildren {
+interface SwipeableRowProps extends PropsWithChildren {
   readonly entry: Entry;
   readonly badge: string | undefined;
   readonly detail: string;
@@ -60,7 +60,7 @@ interface EntryRowProps extends PropsWithChildren {
   readonly onDelete: (() => void) | undefined;
 }
 
-export function EntryRow(props: EntryRowProps) {
+export function SwipeableRow(props: SwipeableRowProps) {
   const { entry, badge, detail, isChecked, isDisabled, onPress, onDelete, children } = props;
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipeable = onDelete !== undefined;

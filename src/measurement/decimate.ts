@@ -1,4 +1,4 @@
-import { GAP_THRESHOLD_MS } from '@/measurement/Reading';
+import { GAP_THRESHOLD_MS } from './Reading';
 
 export interface Point {
   readonly x: number;
@@ -64,7 +64,7 @@ function connectColumns(columns: readonly Envelope[]): Point[] {
   const startsFalling = first && second && second.min + second.max < first.min + first.max;
   let lastY = startsFalling ? Infinity : -Infinity;
   for (const { startMs, endMs, min, max } of columns) {
-    // Starting at the extreme nearer to the last point draws a slope as a slope, not as a saw.
+    // Starting at the extreme nearer to the last point keeps a monotonic signal monotonic.
     const isRising = lastY <= (min + max) / 2;
     lastY = isRising ? max : min;
     if (min !== max || startMs !== endMs) points.push({ x: startMs, y: isRising ? min : max });
