@@ -1,3 +1,5 @@
+import './preview/launchParameters';
+
 import { registerApp } from '@/bootstrap/registerApp';
 
 import { startPreview } from './preview/startPreview';

@@ -20,10 +20,11 @@ export function captureState(
     // In development, Expo covers the page with each error that an error boundary handles.
     await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
     await prepare?.(app);
-    for (const phone of PHONES) {
-      await app.setPhone(phone);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      for (const phone of PHONES) {
+        await app.setPhone(phone);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         const directory = `screenshots/${phone.width}x${phone.height}`;
         await page.screenshot({ path: `${directory}/${name}-${colorScheme}.png` });

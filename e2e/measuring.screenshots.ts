@@ -37,6 +37,7 @@ captureState('settings', '/settings', 'empty');
 captureState('settings-end', '/settings', 'empty', scrollToEnd);
 
 captureState('vision-calibrating', '/vision', 'empty', (app) => app.advance(500));
+captureState('vision-idle', '/vision', 'empty', (app) => app.advance(1400));
 captureState('vision-weak', '/vision', 'empty', (app) => showMagnet(app, 0.125));
 captureState('vision-medium', '/vision', 'empty', (app) => showMagnet(app, 0.066));
 captureState('vision-strong', '/vision', 'empty', async (app) => {

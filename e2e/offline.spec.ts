@@ -19,7 +19,7 @@ test('a full tour requests nothing beyond the dev server', async ({ app, page, b
   await app.press('Back');
   await app.press(/^Sessions/);
   await app.press(/^Hallway wall, pass 3/);
-  await app.press('Compare 3');
+  await app.press('Compare 3 passes');
   await app.press('Back');
   await app.press('Back');
   await app.press('AR scans', 'radio');

@@ -43,6 +43,26 @@ test('a recording survives a kill', async ({ app, page }) => {
   await expect(app.getControl(/^Wall, Interrupted, .* 24\d\srows$/)).toBeVisible();
 });
 
+test('a reload keeps what was recorded in a scenario', async ({ app, page }) => {
+  await app.open('/');
+  await app.press('Data');
+  await startRecording(app, 'Wall');
+  await app.advance(2000);
+  await app.press('Back');
+
+  await page.reload();
+
+  await expect(app.getControl(/^Sessions, 1\srecording$/)).toBeVisible();
+});
+
+test('tapping the overview moves the zoomed chart', async ({ app, page }) => {
+  await app.open('/sessions', 'library');
+  await app.press(PASS_3);
+  await app.press('Zoom in');
+  await page.getByTestId('overview-strip').tap({ position: { x: 5, y: 20 } });
+  await expect(page.getByRole('img', { name: /^Field from 0\.0\ss to 4\.0\ss$/ })).toBeVisible();
+});
+
 test('a swipe deletes a recording after a confirmation', async ({ app }) => {
   await app.open('/sessions', 'library');
   await app.swipeRow(PASS_3);
@@ -93,7 +113,7 @@ test('three passes are recorded and compared', async ({ app }) => {
     await app.press('Start');
   }
 
-  await app.press('Compare 3');
+  await app.press('Compare 3 passes');
 
   await expect(app.getText('The pattern repeats')).toBeVisible();
 });
@@ -101,7 +121,7 @@ test('three passes are recorded and compared', async ({ app }) => {
 test('dragging a trim handle changes the score', async ({ app, page }) => {
   await app.open('/sessions', 'library');
   await app.press(PASS_3);
-  await app.press('Compare 3');
+  await app.press('Compare 3 passes');
   await expect(app.getText('The pattern repeats')).toBeVisible();
 
   const handle = await page

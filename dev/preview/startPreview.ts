@@ -7,6 +7,7 @@ import { connectDownloads, connectSpeaker, restoreDevice, saveDevice } from './b
 import { mountControlPanel } from './controlPanel';
 import { createArScene } from './createArScene';
 import './preview.css';
+import { LAUNCH_PARAMETERS } from './launchParameters';
 import { createScenarioDevice } from './scenarios';
 
 const TICK_INTERVAL_MS = 10;
@@ -31,15 +32,12 @@ function runClock(preview: Preview): void {
 
 /** Sets up the simulated phone and its controls, and returns the fake services. */
 export async function startPreview(): Promise<Services> {
-  const parameters = new URLSearchParams(location.search);
-  const scenarioNames = parameters.get('scenario')?.split(',');
+  const scenarioNames = LAUNCH_PARAMETERS.get('scenario')?.split(',');
   const device = scenarioNames ? await createScenarioDevice(scenarioNames) : restoreDevice();
   const simulator = new FieldSimulator(device);
-  const preview = { device, simulator, isPaused: parameters.has('paused') };
+  const preview = { device, simulator, isPaused: LAUNCH_PARAMETERS.has('paused') };
   device.arPose.View = createFakeArView(device.arPose, createArScene(device.arPose, simulator));
 
-  // The router would keep the parameters, and a reload would then discard what was recorded.
-  history.replaceState(null, '', location.pathname);
   addEventListener('pagehide', () => saveDevice(device));
   connectSpeaker(device.tonePlayer);
   connectDownloads(device);

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -13,6 +14,7 @@ export function ToastPresenter() {
   const { noticeStore, toasts, services } = useAppStores();
   const notices = useStore(noticeStore, (state) => state.notices);
   const toast = useStore(toasts.store, (state) => state.toasts.at(-1));
+  const pathname = usePathname();
 
   useEffect(() => {
     if (notices.length === 0) return;
@@ -35,6 +37,9 @@ export function ToastPresenter() {
     });
     services.accessibility.announce([toast.title, toast.message].filter(Boolean).join('. '));
   }, [toast, toasts, services]);
+
+  // The next screen has other controls where the toast is.
+  useEffect(() => toasts.clearOldInformation(), [pathname, toasts]);
 
   return <ToastHost />;
 }

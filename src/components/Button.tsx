@@ -48,12 +48,18 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border], minHeight: size },
-        isIconOnly ? { width: size } : styles.labelled,
+        isIconOnly ? { width: size } : isSmall ? styles.smallLabelled : styles.labelled,
         isDisabled && styles.disabled,
         style,
       ]}
     >
-      {icon && <Icon icon={icon} color={content} />}
+      {icon && (
+        <Icon
+          icon={icon}
+          color={content}
+          size={isSmall && !isIconOnly ? SIZE.smallIcon : SIZE.icon}
+        />
+      )}
       {!isIconOnly && (
         <AppText
           variant={isSmall ? 'captionMedium' : 'bodyMedium'}
@@ -79,5 +85,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   labelled: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  smallLabelled: { paddingHorizontal: SPACING.md, gap: 6 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -9,17 +9,17 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 interface HeaderButtonProps extends Action {
-  readonly icon: LucideIcon;
+  readonly icon?: LucideIcon;
   readonly isLabelVisible?: boolean;
 }
 
-export function HeaderButton({ label, onPress, icon, isLabelVisible }: HeaderButtonProps) {
+export function HeaderButton({ label, onPress, icon, isLabelVisible = !icon }: HeaderButtonProps) {
   return (
     <PressableScale aria-label={label} onPress={onPress}>
       <GlassPill style={isLabelVisible && { paddingHorizontal: SPACING.lg }}>
-        <Icon icon={icon} />
+        {icon && <Icon icon={icon} />}
         {isLabelVisible && (
-          <AppText variant="bodyMedium" isCompact>
+          <AppText variant={icon ? 'bodyMedium' : 'captionMedium'} isCompact>
             {label}
           </AppText>
         )}

@@ -27,12 +27,13 @@ export function MessageView({ illustration, title, message, children }: MessageV
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: SPACING.xl, paddingVertical: SPACING.xl },
+  action: { minWidth: 200 },
   text: { maxWidth: 300 },
 });

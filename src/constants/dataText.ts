@@ -18,7 +18,9 @@ export const DATA_TEXT = {
   describeStop: (elapsedMs: number, rowCount: number) =>
     `Stop · ${formatDuration(elapsedMs)} · ${formatCount(rowCount, 'row')}`,
   addMarker: 'Add marker',
-  markerPrompt: 'Tap the flag to mark a measurement.',
+  markerPrompt: 'Hold still for a second, then tap the flag to mark it.',
+  describeUnsteadyMarker: (number: number, noiseUt: number) =>
+    `Marker ${number} · field still changing, σ ${formatMicrotesla(noiseUt)}`,
   describeMarker: (number: number, magnitudeUt: number, noiseUt: number) =>
     `Marker ${number} · ${formatMicrotesla(magnitudeUt)} · σ ${formatMicrotesla(noiseUt, 2)}`,
 } as const;
@@ -42,7 +44,7 @@ export const VALUE_TEXT = {
   delta: {
     label: 'Delta',
     explanation:
-      'How far the total field is from the baseline, up or down. It drives the disc, the tone and the AR colours.',
+      'The change from baseline: how far the total field is above or below it. It drives the disc, the tone and the AR colours.',
   },
   vectorChange: {
     label: 'Vector change',

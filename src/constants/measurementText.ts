@@ -39,6 +39,7 @@ export const VISION_TEXT = {
   openData: 'Open Data',
   describeRange: (rangeUt: number) => `Range ${formatMicrotesla(rangeUt, 0)}`,
   range: 'Range',
+  rangeTip: 'For small things like screws, lower the range.',
   rangeCaption: 'Range, µT',
   peak: 'Peak',
   audio: 'Audio',

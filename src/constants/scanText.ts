@@ -29,6 +29,10 @@ export const AR_TEXT = {
   formatThreshold: (thresholdUt: number) =>
     formatMicrotesla(thresholdUt, Number.isInteger(thresholdUt) ? 0 : 1),
   saveAndRestart: 'Save and start a new scan',
+  finish: 'Finish',
+  colorRange: 'Colour range',
+  colorRangeMessage: 'The change that shows as full red.',
+  rangeHint: 'Tap to change',
   limitedTracking: 'Limited tracking – move slowly',
   trackingLost: {
     title: 'Tracking lost',
@@ -41,7 +45,7 @@ export const AR_TEXT = {
   guidance: {
     starting: 'Starting… move your iPhone slowly',
     ready: 'Tap Start, then sweep the phone past an object',
-    belowThreshold: 'Nothing above the threshold yet. Move closer, or lower it.',
+    belowThreshold: 'Nothing above the threshold yet. Move closer, or lower it with the slider.',
     stepBack: 'Points appear where the phone was. Step back to see them.',
     full: 'This scan is full. Save it to start another.',
   },
@@ -52,8 +56,11 @@ export const AR_TEXT = {
   baselineAction: 'Save and set baseline',
 } as const;
 
-function formatMetres(metres: number): string {
-  return formatNumber(metres, 1);
+/** Uses centimetres while all `lengthsM` are below a metre. */
+function formatSize(...lengthsM: readonly number[]): string {
+  return Math.max(...lengthsM) < 1
+    ? `${lengthsM.map((lengthM) => formatNumber(lengthM * 100)).join(' × ')} cm`
+    : `${lengthsM.map((lengthM) => formatNumber(lengthM, 1)).join(' × ')} m`;
 }
 
 export const SCAN_VIEWER_TEXT = {
@@ -67,9 +74,9 @@ export const SCAN_VIEWER_TEXT = {
   describePoint: (deltaUt: number, magnitudeUt: number) =>
     `Change ${formatMicrotesla(deltaUt)} · |B| ${formatMicrotesla(magnitudeUt)}`,
   colorRange: 'Colour range',
+  rangeHint: 'Slide to set the range',
   points: 'Points',
   strongest: 'Strongest',
   size: 'Size',
-  formatSize: (widthM: number, heightM: number, depthM: number) =>
-    `${[widthM, heightM, depthM].map(formatMetres).join(' × ')} m`,
+  formatSize,
 } as const;

@@ -16,7 +16,9 @@ export const SESSION_DETAIL_TEXT = {
   cursor: 'Cursor',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  position: 'Position in the recording',
+  showAll: 'Show all',
+  earlier: 'Earlier',
+  later: 'Later',
   baseline: 'Baseline',
   min: 'Min |B|',
   mean: 'Mean',
@@ -24,7 +26,6 @@ export const SESSION_DETAIL_TEXT = {
   describeGaps: (gapCount: number) =>
     `${formatCount(gapCount, 'gap')} with no readings. iOS pauses the sensor while Lodelight is off screen.`,
   recordAnotherPass: 'Record another pass',
-  describeCompare: (passCount: number) => `Compare ${passCount}`,
   describeFirstRows: (rowCount: number) =>
     rowCount === 1 ? 'First row' : `First ${rowCount} rows`,
   tableUnits: 'Seconds and µT',

@@ -21,12 +21,13 @@ export const SPECTRUM_TEXT = {
   describeChart: ({ frequencyHz, amplitudeUt }: SpectrumBin) =>
     `Spectrum. Strongest at ${formatNumber(frequencyHz, 1)} hertz, ${formatNumber(amplitudeUt, 2)} microtesla`,
   describeMains: (sampleRateHz: number, aliases: readonly MainsAlias[]) =>
-    `Sampled at ${formatFrequency(sampleRateHz)}, ${aliases.map(describeAlias).join(' and ')}.`,
+    `Dashed lines mark mains. Sampled at ${formatFrequency(sampleRateHz)}, ${aliases.map(describeAlias).join(' and ')}.`,
   describeMainsLimits(aliases: readonly MainsAlias[]) {
     const limits = aliases.filter(({ visibility }) => visibility !== 'visible').map(describeAlias);
     return limits.length === 0 ? '' : `At this rate ${limits.join(' and ')}.`;
   },
-  safety: 'A cable has a field only while current flows. No reading makes drilling safe.',
+  safety:
+    'A cable has a field only while current flows. No reading, however low, makes drilling safe.',
   collecting: 'Collecting samples…',
   tooFewSamples: 'Too few samples here for a spectrum. Zoom out, or move to another part.',
 } as const;

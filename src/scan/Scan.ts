@@ -1,14 +1,13 @@
 import { z } from 'zod/v3';
 
 import { DEFAULT_NAMES } from '@/constants/defaultNames';
-import { DEFAULT_SETTINGS } from '@/settings/settingsSchema';
+import { RANGE_STEPS_UT } from '@/settings/settingsSchema';
 import { entrySchema, type EntryFormat } from '@/storage/Entry';
+import { findMinimum } from '@/utils/math';
 
 import { readScanPoints, SCAN_CSV_HEADER } from './scanCsv';
 
 const scanSchema = entrySchema.extend({
-  /** The colour range during the scan. */
-  rangeUt: z.number().positive(),
   strongestDeltaUt: z.number(),
 });
 
@@ -19,7 +18,7 @@ export const SCAN_FORMAT: EntryFormat<Scan> = {
   schema: scanSchema,
   csvHeader: SCAN_CSV_HEADER,
   recoveredName: DEFAULT_NAMES.recoveredScan,
-  extendEntry: (entry) => ({ ...entry, rangeUt: DEFAULT_SETTINGS.rangeUt, strongestDeltaUt: 0 }),
+  extendEntry: (entry) => ({ ...entry, strongestDeltaUt: 0 }),
   summarize(files, scan) {
     const points = readScanPoints(files, scan);
     const strongestDeltaUt = points.reduce((max, point) => Math.max(max, point.delta), 0);
@@ -27,3 +26,9 @@ export const SCAN_FORMAT: EntryFormat<Scan> = {
   },
   getCompanionPaths: () => [],
 };
+
+/** Returns the range step nearest in ratio to the strongest point, so that all colours are used. */
+export function getFittingRangeUt({ strongestDeltaUt }: Scan): number {
+  const getDistance = (rangeUt: number) => Math.abs(Math.log(strongestDeltaUt / rangeUt));
+  return findMinimum(RANGE_STEPS_UT, getDistance) ?? RANGE_STEPS_UT[0];
+}

@@ -76,10 +76,11 @@ export class Scanner {
     this.store.setState({ status: 'paused', pointCount: this.pointCount });
   }
 
-  /** Saves the scan if it has points, and starts a new AR session. */
-  save(): void {
-    this.closeScan();
+  /** Starts a new AR session. Returns the saved scan, or `null` if there were no points. */
+  save(): Scan | null {
+    const scan = this.closeScan();
     this.startNewWorld();
+    return scan;
   }
 
   /** Deletes the scan, and starts a new AR session. */
@@ -129,10 +130,7 @@ export class Scanner {
 
   private openScan(): void {
     const names = this.catalog.store.getState().entries.map(({ name }) => name);
-    const { rangeUt } = this.settings.liveRangeStore.getState();
-    const entry = this.catalog.create(createNumberedName(DEFAULT_NAMES.scanPrefix, names), {
-      rangeUt,
-    });
+    const entry = this.catalog.create(createNumberedName(DEFAULT_NAMES.scanPrefix, names));
     const writer = new EntryWriter(this.services, this.catalog, entry, {
       onWriteError: () => this.reportWriteError(),
     });
@@ -151,7 +149,8 @@ export class Scanner {
 
   private addPoint(writer: EntryWriter<Scan>, point: ScanPoint, reading: Reading): void {
     writer.addRow(formatScanRow(point), reading.baseline?.magnitude);
-    const color = getFieldRgb(normalizeDelta(point.delta, writer.entry.rangeUt));
+    const { rangeUt } = this.settings.liveRangeStore.getState();
+    const color = getFieldRgb(normalizeDelta(point.delta, rangeUt));
     this.undrawnPoints.push({ x: point.x, y: point.y, z: point.z, ...color });
     if (writer.rowCount < MAXIMUM_POINT_COUNT) return;
     this.pause();
@@ -168,13 +167,14 @@ export class Scanner {
     this.store.setState({ hasWriteError: true });
   }
 
-  private closeScan(): void {
+  private closeScan(): Scan | null {
     const writer = this.releaseScan();
-    if (writer === null) return;
+    if (writer === null) return null;
     const scan = writer.close('user');
     const lostPointCount = writer.rowCount - (scan?.rowCount ?? 0);
     if (scan !== null) this.notify({ kind: 'scan-saved', name: scan.name, lostPointCount });
     else if (lostPointCount > 0) this.notify({ kind: 'scan-lost' });
+    return scan;
   }
 
   private releaseScan(): EntryWriter<Scan> | null {

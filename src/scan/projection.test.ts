@@ -10,7 +10,7 @@ import {
 
 const { front, orbit, top } = CAMERA_PRESETS;
 /** A radius of 3 m in this view gives 64 screen points a metre. */
-const VIEW_SIZE = { width: 400, height: 600 };
+const VIEW_SIZE = { width: 432, height: 600 };
 const CLOUD = createPointCloud([
   { x: -1, y: -2, z: -2 },
   { x: 0, y: 0, z: 0 },
@@ -24,16 +24,16 @@ const createPositionMatcher = (x, y) => ({ x: expect.closeTo(x), y: expect.close
 
 describe('the projection', () => {
   it('has x to the right and y up in the front view', () => {
-    expect(project(front, POSITION)).toEqual({ ...createPositionMatcher(264, 172), depth: -0.5 });
+    expect(project(front, POSITION)).toEqual({ ...createPositionMatcher(280, 172), depth: -0.5 });
   });
 
   it('has x to the right and forward up in the top view', () => {
-    expect(project(top, POSITION)).toMatchObject(createPositionMatcher(264, 204));
+    expect(project(top, POSITION)).toMatchObject(createPositionMatcher(280, 204));
   });
 
   it('preserves distances at any angle', () => {
     const { x, y, depth } = project(orbit, POSITION);
-    const distanceM = Math.hypot((x - 200) / 64, (y - 300) / 64, depth * CLOUD.radiusM);
+    const distanceM = Math.hypot((x - 216) / 64, (y - 300) / 64, depth * CLOUD.radiusM);
     expect(distanceM).toBeCloseTo(Math.hypot(1, 2, 1.5));
   });
 });
@@ -41,7 +41,7 @@ describe('the projection', () => {
 describe('the camera', () => {
   it('moves the near side with a drag', () => {
     const { x, y } = project(orbitCamera(front, 10, 10), { x: 0, y: 0, z: 2 });
-    expect([x > 200, y > 300]).toEqual([true, true]);
+    expect([x > 216, y > 300]).toEqual([true, true]);
   });
 
   it('stops orbiting straight above the cloud', () => {
@@ -50,12 +50,12 @@ describe('the camera', () => {
 
   it('pans by screen points', () => {
     const position = project(panCamera(front, 5, -7), POSITION);
-    expect(position).toMatchObject(createPositionMatcher(269, 165));
+    expect(position).toMatchObject(createPositionMatcher(285, 165));
   });
 
   it.each([3, 9999])('keeps the focal point in position for a zoom factor of %i', (factor) => {
     const position = project(zoomCamera(front, factor, 64, -128), POSITION);
-    expect(position).toMatchObject(createPositionMatcher(264, 172));
+    expect(position).toMatchObject(createPositionMatcher(280, 172));
   });
 });
 
@@ -64,10 +64,10 @@ describe('pickPoint', () => {
     pickPoint(CLOUD.points, createProjection(CLOUD, front, VIEW_SIZE), { x, y: 300 });
 
   it('returns the nearest point', () => {
-    expect([pickAt(207).x, pickAt(209).x]).toEqual([0, 0.25]);
+    expect([pickAt(223).x, pickAt(225).x]).toEqual([0, 0.25]);
   });
 
   it('returns null beyond 22 screen points', () => {
-    expect(pickAt(177)).toBeNull();
+    expect(pickAt(193)).toBeNull();
   });
 });

@@ -6,7 +6,8 @@ import type { ScanPoint } from './scanCsv';
 
 const ZOOM_LIMITS = { min: 0.5, max: 30 };
 const RADIANS_PER_POINT = 0.01;
-const FIT_FRACTION = 0.96;
+/** The margin between the unzoomed cloud and the nearest edges of the view, in screen points. */
+const FIT_MARGIN = 24;
 /** Half a touch target. */
 const PICK_RADIUS = 22;
 
@@ -77,7 +78,7 @@ export function createProjection(
   camera: Camera,
   { width, height }: Pick<Projection, 'width' | 'height'>,
 ): Projection {
-  const pointsPerMetre = (camera.zoom * FIT_FRACTION * Math.min(width, height)) / (2 * radiusM);
+  const pointsPerMetre = (camera.zoom * (Math.min(width, height) / 2 - FIT_MARGIN)) / radiusM;
   const [yawSine, yawCosine] = [Math.sin(camera.yawRadians), Math.cos(camera.yawRadians)];
   const [pitchSine, pitchCosine] = [Math.sin(camera.pitchRadians), Math.cos(camera.pitchRadians)];
   const [originX, originY] = [width / 2 + camera.offsetX, height / 2 + camera.offsetY];

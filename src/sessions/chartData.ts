@@ -3,7 +3,7 @@ import { GAP_THRESHOLD_MS } from '@/measurement/Reading';
 import { clamp, findMinimum, type Interval } from '@/utils/math';
 
 import type { SessionReader } from './SessionReader';
-import { getMiddleMs, SERIES_KEYS, type SeriesName, type Span } from './Span';
+import { getMiddleMs, mergeSpans, SERIES_KEYS, type SeriesName, type Span } from './Span';
 
 /** A chart gets at least this many spans, which bounds one read to 16 times as many rows. */
 const MINIMUM_SPAN_COUNT = 80;
@@ -40,6 +40,13 @@ export function readVisibleSpans(reader: SessionReader, rangeMs: Interval): Span
   const beforeIndex = spans.findLastIndex((span) => span.endMs < rangeMs.min);
   const afterIndex = spans.findIndex((span) => span.startMs > rangeMs.max);
   return spans.slice(Math.max(0, beforeIndex), afterIndex < 0 ? undefined : afterIndex + 1);
+}
+
+/** Merges the spans whose middle lies in `rangeMs`. Returns `null` if there is none. */
+export function mergeSpansWithin(spans: readonly Span[], rangeMs: Interval): Span | null {
+  const isWithin = (timeMs: number) => timeMs >= rangeMs.min && timeMs <= rangeMs.max;
+  const spansWithin = spans.filter((span) => isWithin(getMiddleMs(span)));
+  return spansWithin.length === 0 ? null : spansWithin.reduce(mergeSpans);
 }
 
 export function createSeriesLines(

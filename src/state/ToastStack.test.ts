@@ -1,3 +1,5 @@
+import { SimulatedClock } from '@dev/fakes/SimulatedClock';
+
 import { ToastStack } from './ToastStack';
 
 const ERROR = { title: 'Recording stopped', isError: true };
@@ -5,7 +7,7 @@ const FIRST_INFO = { title: 'Scan 1 saved' };
 const SECOND_INFO = { title: 'Scan 2 saved' };
 
 function showInTurn(...batches) {
-  const stack = new ToastStack();
+  const stack = new ToastStack(new SimulatedClock(0));
   batches.forEach((toasts) => stack.show(...toasts));
   return stack.store.getState().toasts;
 }

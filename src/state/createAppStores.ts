@@ -62,7 +62,7 @@ export function createAppStores(services: Services) {
   return {
     services,
     noticeStore,
-    toasts: new ToastStack(),
+    toasts: new ToastStack(services.clock),
     settings,
     measurement,
     tone: new ToneController(services, measurement, settings, notify),

@@ -134,7 +134,7 @@ describe.each([
   });
 
   it('give the scan, with the name that its index lacks', () => {
-    expect(scan).toMatchObject({ name: 'Speaker', rowCount: 3, rangeUt: 200 });
+    expect(scan).toMatchObject({ name: 'Speaker', rowCount: 3, strongestDeltaUt: 100 });
   });
 
   it('give the points of the scan', () => {

@@ -90,7 +90,7 @@ export class Catalog<Item extends Entry> {
   }
 
   /** Adds an entry in the `recording` state. Throws if its metadata cannot be written. */
-  create(name: string, fields: Partial<Item>): Item {
+  create(name: string, fields?: Partial<Item>): Item {
     const { createId, clock } = this.services;
     const entry = {
       ...this.entryFiles.createEntry(createId(), name, clock.getTimeMs()),

@@ -144,6 +144,23 @@ describe('sampling', () => {
     expect(getPointCount()).toBe(pointCount);
   });
 
+  it('keeps scanning after a double tap on Resume', async () => {
+    const app = await startScan();
+    await app.press('Pause');
+    await app.advance(1000);
+    await app.press('Resume');
+    await app.advance(150);
+    await app.press('Pause');
+    expect(screen.getByText(/^Scanning/)).toBeOnTheScreen();
+  });
+
+  it('takes a new colour range before a scan', async () => {
+    const app = await openArField();
+    await app.press(/^Colour scale/);
+    await app.chooseAction(/^500/);
+    expect(screen.getByRole('button', { name: /red is 500 microtesla/ })).toBeOnTheScreen();
+  });
+
   it('stops at 5,000 points with a toast', async () => {
     const app = await startScan({}, 2);
     await app.advance(168_000, 4000);
@@ -163,6 +180,14 @@ describe('saving', () => {
     expect(getScans(app)).toMatchObject([{ name: 'Scan 1', state: 'saved' }]);
   });
 
+  it('removes the toast at the next navigation', async () => {
+    const app = await startScan();
+    await app.press('Back');
+    await app.advance(1000);
+    await app.press(/^Sessions/);
+    expect(screen.queryByText('Find it in Sessions, under AR scans.')).toBeNull();
+  });
+
   it('saves the scan and stops the camera when a recording covers the screen', async () => {
     const app = await startScan();
     await app.run(() => app.stores.recorder.start(''));
@@ -177,6 +202,12 @@ describe('saving', () => {
     const { arPose, clock } = app.device;
     expect(getScans(app)).toMatchObject([{ state: 'saved' }]);
     expect(arPose.sessionStartSeconds).toBe(clock.getUptimeSeconds());
+  });
+
+  it('opens the saved scan with Finish', async () => {
+    const app = await startScan();
+    await app.press('Finish');
+    expect(app.getPathname()).toBe(`/scans/${getScans(app)[0].id}`);
   });
 
   it('saves the scan when the AR session fails, and offers a new one', async () => {

@@ -21,6 +21,7 @@ import type { ArViewHandle } from '@/services/ArPose';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useFocusedStore, useFocusedSubscription, useKeepAwake, useSensor } from '@/state/hooks';
 
+import { SaveButtons } from './SaveButtons';
 import { ScanControls } from './ScanControls';
 import { ScanGuidance } from './ScanGuidance';
 
@@ -127,6 +128,7 @@ export function ScanningView() {
       <View style={layout.fill}>
         <ScanGuidance onSetBaseline={setBaseline} />
       </View>
+      <SaveButtons />
       <ScanControls onSetBaseline={setBaseline} />
     </Screen>
   );

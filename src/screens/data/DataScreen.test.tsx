@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DOCUMENTS_URI } from '@dev/fakes/FakeDevice';
 import { createDevice, renderApp, setDelta } from '@dev/testing/renderApp';
@@ -185,6 +185,31 @@ describe('recording', () => {
     await app.advance(1000);
     await app.press('Add marker');
     expect(screen.getByText('Marker 1 · 48.0 µT · σ 0.00 µT')).toBeOnTheScreen();
+  });
+
+  it('adds one marker for a double tap', async () => {
+    const app = await startRecording();
+    await app.advance(1000);
+    await app.press('Add marker');
+    await app.advance(150);
+    await app.press('Add marker');
+    expect(screen.getByText(/^Marker 1 /)).toBeOnTheScreen();
+  });
+
+  it('says when the field was still changing at a marker', async () => {
+    const app = await startRecording();
+    setDelta(app.device, (seconds) => 50 * seconds);
+    await app.advance(1000);
+    await app.press('Add marker');
+    expect(screen.getByText(/^Marker 1 · field still changing/)).toBeOnTheScreen();
+  });
+
+  it('makes one session of a double tap on Stop', async () => {
+    const app = await startRecording();
+    await app.advance(1000);
+    const stopButton = screen.getByRole('button', { name: /^Stop/ });
+    await app.run(() => [fireEvent.press(stopButton), fireEvent.press(stopButton)]);
+    expect(getSessions(app)).toMatchObject([{ state: 'saved' }]);
   });
 
   it('returns from Session detail with the name of the next pass', async () => {

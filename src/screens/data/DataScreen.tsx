@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -72,7 +71,7 @@ function DataView() {
   const baselineButton = (
     <HeaderButton
       label={MEASUREMENT_TEXT.setBaseline}
-      icon={Crosshair}
+
       onPress={() => measurement.requestBaseline()}
     />
   );

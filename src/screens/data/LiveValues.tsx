@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -5,6 +6,7 @@ import { getEffectiveRateHz, getMainsAliases } from '@/analysis/mains';
 import { AppText, Caption } from '@/components/AppText';
 import { Card, GroupedCard } from '@/components/Card';
 import { Badge } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { DATA_TEXT, VALUE_TEXT, type ValueName } from '@/constants/dataText';
@@ -89,6 +91,7 @@ function ValueRow({ name, value, unit, badge, note, onExplain }: ValueRowProps) 
       <View style={layout.row}>
         <View style={[layout.row, styles.rowLabel]}>
           <AppText>{VALUE_TEXT[name].label}</AppText>
+          <Icon icon={Info} color="controlBorder" size={14} />
           {badge !== undefined && <Badge label={badge} />}
         </View>
         <AppText variant="bodyMedium" isNumeric isCompact>

@@ -2,22 +2,25 @@ import { router } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Flag from 'lucide-react-native/icons/flag';
 import Square from 'lucide-react-native/icons/square';
-import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { Caption } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DATA_TEXT } from '@/constants/dataText';
 import { layout } from '@/design/layout';
+import { DOUBLE_TAP_INTERVAL_MS, useDoubleTapGuard } from '@/screens/shared/useDoubleTapGuard';
 import type { Marker } from '@/sessions/markers';
 import { useAppStores } from '@/state/AppStoresContext';
 import { useFocusedStore, useMeasurement } from '@/state/hooks';
 
-/** Start and Stop share a position, so the second tap of a double tap would undo the first. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
+/** A noisier second means that the magnet or the phone was still moving. */
+const STEADY_NOISE_FRACTION = 0.02;
 
 function describeMarker(marker: Marker | null): string {
   if (marker === null) return DATA_TEXT.markerPrompt;
+  if (marker.noise > STEADY_NOISE_FRACTION * marker.magnitude) {
+    return DATA_TEXT.describeUnsteadyMarker(marker.number, marker.noise);
+  }
   return DATA_TEXT.describeMarker(marker.number, marker.magnitude, marker.noise);
 }
 
@@ -25,22 +28,21 @@ export function RecordControls({ onStart }: { readonly onStart: () => void }) {
   const { recorder, services } = useAppStores();
   const progress = useFocusedStore(recorder.store, (state) => state.progress);
   const hasReading = useMeasurement(({ reading }) => reading !== null);
-  const stopTimeMsRef = useRef(-Infinity);
-
+  // Start and Stop share a position, so the second tap of a double tap would undo the first.
+  const guardToggle = useDoubleTapGuard();
+  const guardMarker = useDoubleTapGuard();
   if (progress === null) {
-    const start = () => {
-      const sinceStopMs = services.clock.getTimeMs() - stopTimeMsRef.current;
-      if (Math.abs(sinceStopMs) >= DOUBLE_TAP_INTERVAL_MS) onStart();
-    };
-    return <Button label={DATA_TEXT.start} icon={CircleDot} onPress={start} />;
+    return <Button label={DATA_TEXT.start} icon={CircleDot} onPress={() => guardToggle(onStart)} />;
   }
 
-  const stop = () => {
-    if (Math.abs(services.clock.getTimeMs() - progress.startTimeMs) < DOUBLE_TAP_INTERVAL_MS)
-      return;
-    stopTimeMsRef.current = services.clock.getTimeMs();
+  const stopRecording = () => {
     const session = recorder.stop();
     if (session !== null) router.navigate(`/sessions/${session.id}`);
+  };
+  const handleStopPress = () => {
+    // The name sheet's Start button lies over this one.
+    const sinceStartMs = Math.abs(services.clock.getTimeMs() - progress.startTimeMs);
+    if (sinceStartMs >= DOUBLE_TAP_INTERVAL_MS) guardToggle(stopRecording);
   };
   const addMarker = () => {
     const marker = recorder.addMarker();
@@ -59,7 +61,7 @@ export function RecordControls({ onStart }: { readonly onStart: () => void }) {
         <Button
           label={DATA_TEXT.describeStop(progress.elapsedMs, progress.rowCount)}
           icon={Square}
-          onPress={stop}
+          onPress={handleStopPress}
           style={layout.fill}
         />
         <Button
@@ -68,7 +70,7 @@ export function RecordControls({ onStart }: { readonly onStart: () => void }) {
           variant="secondary"
           isIconOnly
           isDisabled={!hasReading}
-          onPress={addMarker}
+          onPress={() => guardMarker(addMarker)}
         />
       </View>
     </>

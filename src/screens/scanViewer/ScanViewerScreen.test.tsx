@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createDeviceWith, renderApp, setDelta } from '@dev/testing/renderApp';
 
-function storeScan({ scanner }, device, pointCount) {
+function storeScan({ scanner, settings }, device, pointCount) {
+  settings.setLiveRange(20);
   scanner.handleTrackingState('normal');
   scanner.start();
   device.clock.advance(1500);
@@ -38,6 +39,11 @@ it('changes the projection with the view', async () => {
   const orbitPaths = getBatchProps('d');
   await app.press('Top', 'radio');
   expect(getBatchProps('d')).not.toEqual(orbitPaths);
+});
+
+it('opens at the range that fits the strongest point', async () => {
+  await openScan();
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '100 microtesla' });
 });
 
 it('recolours the points with the range', async () => {

@@ -15,7 +15,7 @@ import { SHARE_TEXT } from '@/constants/sessionsText';
 import { ThemeProvider } from '@/design/theme';
 import { createPlyExport } from '@/scan/ply';
 import { createPointCloud } from '@/scan/PointCloud';
-import type { Scan } from '@/scan/Scan';
+import { getFittingRangeUt, type Scan } from '@/scan/Scan';
 import { readScanPoints, type ScanPoint } from '@/scan/scanCsv';
 import { EntryNotFoundScreen, EntryProblem } from '@/screens/shared/EntryProblem';
 import { goBack } from '@/screens/shared/navigation';
@@ -50,7 +50,7 @@ function ScanContent({ scan, share }: ScanContentProps) {
   const { documents } = useAppStores().services;
   const [points] = useState(() => readScanPoints(documents, scan));
   const cloud = useMemo(() => createPointCloud(points), [points]);
-  const [rangeUt, setRangeUt] = useState(scan.rangeUt);
+  const [rangeUt, setRangeUt] = useState(() => getFittingRangeUt(scan));
   const [selectedPoint, setSelectedPoint] = useState<ScanPoint | null>(null);
   if (points.length === 0) return <UnreadableScan scan={scan} share={share} />;
 
@@ -81,7 +81,7 @@ function ScanContent({ scan, share }: ScanContentProps) {
           <FieldLegend
             rangeUt={rangeUt}
             deltaUt={selectedPoint?.delta ?? null}
-            caption={SCAN_VIEWER_TEXT.colorRange}
+            caption={SCAN_VIEWER_TEXT.rangeHint}
           />
           <RangeSlider
             label={SCAN_VIEWER_TEXT.colorRange}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_PASS_COUNT, MINIMUM_PASS_COUNT } from '@/analysis/comparePasses';
 import { Button } from '@/components/Button';
 import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
+import { SESSIONS_TEXT } from '@/constants/sessionsText';
 import { SPACING } from '@/design/tokens';
 import { openComparison, useOpenData } from '@/screens/shared/navigation';
 import { getPassStem } from '@/sessions/passNames';
@@ -40,7 +41,7 @@ export function PassActions({ session }: { readonly session: Session }) {
       />
       {passIds.length >= MINIMUM_PASS_COUNT && (
         <Button
-          label={SESSION_DETAIL_TEXT.describeCompare(passIds.length)}
+          label={SESSIONS_TEXT.describeCompare(passIds.length)}
           icon={Layers}
           variant="secondary"
           isSmall

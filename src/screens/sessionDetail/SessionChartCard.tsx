@@ -11,8 +11,9 @@ import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { SPECTRUM_TEXT } from '@/constants/spectrumText';
 import { SPACING } from '@/design/tokens';
 import { SpectrumNote, StrongestFrequency } from '@/screens/shared/SpectrumDetails';
-import { getFullRange } from '@/sessions/chartData';
+import { getFullRange, mergeSpansWithin, readVisibleSpans } from '@/sessions/chartData';
 import type { Marker } from '@/sessions/markers';
+import type { Session } from '@/sessions/Session';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { getMeanMagnitude, type Span } from '@/sessions/Span';
 import { formatNumber, formatOffset } from '@/utils/format';
@@ -26,17 +27,19 @@ const CHART_MODES = ['magnitude', 'components', 'spectrum'] as const;
 interface SessionChartCardProps {
   readonly reader: SessionReader;
   readonly total: Span;
-  readonly baselineUt: number | null;
+  readonly session: Session;
   readonly markers: readonly Marker[];
 }
 
-export function SessionChartCard({ reader, total, baselineUt, markers }: SessionChartCardProps) {
+export function SessionChartCard({ reader, total, session, markers }: SessionChartCardProps) {
   const fullRangeMs = useMemo(() => getFullRange(total), [total]);
   const [mode, setMode] = useState<(typeof CHART_MODES)[number]>('magnitude');
   const [rangeMs, setRangeMs] = useState(fullRangeMs);
   const [cursorMs, setCursorMs] = useState(
     () => reader.findRow(total, (span) => -span.maxMagnitude).startMs,
   );
+  const spans = useMemo(() => readVisibleSpans(reader, rangeMs), [reader, rangeMs]);
+  const visible = useMemo(() => mergeSpansWithin(spans, rangeMs), [spans, rangeMs]);
   const spectrum = useMemo(
     () => (mode === 'spectrum' ? computeSessionSpectrum(reader, rangeMs) : null),
     [mode, reader, rangeMs],
@@ -48,10 +51,10 @@ export function SessionChartCard({ reader, total, baselineUt, markers }: Session
     );
   const statistics = (
     [
-      [SESSION_DETAIL_TEXT.baseline, baselineUt],
-      [SESSION_DETAIL_TEXT.min, total.minMagnitude],
-      [SESSION_DETAIL_TEXT.mean, getMeanMagnitude(total)],
-      [SESSION_DETAIL_TEXT.max, total.maxMagnitude],
+      [SESSION_DETAIL_TEXT.baseline, session.baselineMagnitude],
+      [SESSION_DETAIL_TEXT.min, visible?.minMagnitude],
+      [SESSION_DETAIL_TEXT.mean, visible && getMeanMagnitude(visible)],
+      [SESSION_DETAIL_TEXT.max, visible?.maxMagnitude],
     ] as const
   ).map(([label, valueUt]) => ({ label, value: formatNumber(valueUt, 1) }));
 
@@ -76,18 +79,20 @@ export function SessionChartCard({ reader, total, baselineUt, markers }: Session
       ) : (
         <TimeChart
           reader={reader}
+          spans={spans}
           mode={mode}
           fullRangeMs={fullRangeMs}
           rangeMs={rangeMs}
           cursorMs={cursorMs}
           meanUt={getMeanMagnitude(total)}
-          baselineUt={baselineUt}
+          baselineUt={session.baselineMagnitude}
           markers={markers}
           onRangeChange={setRangeMs}
           onCursorChange={setCursorMs}
         />
       )}
       <ZoomControls
+        trace={session.trace}
         fullRangeMs={fullRangeMs}
         rangeMs={rangeMs}
         anchorMs={cursorMs}

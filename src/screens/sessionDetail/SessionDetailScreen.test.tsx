@@ -39,6 +39,21 @@ describe('content', () => {
     expect(screen.getByTestId('chart-line').props.d.split('L').length).toBeLessThanOrEqual(8);
   });
 
+  it('gives the statistics of the visible part', async () => {
+    const app = await openLongSession();
+    expect(screen.getByText('88.0')).toBeOnTheScreen();
+    await app.press('Zoom in');
+    await app.press('Later');
+    expect(screen.queryByText('88.0')).toBeNull();
+  });
+
+  it('returns to the whole recording with "Show all"', async () => {
+    const app = await openLongSession();
+    await app.press('Zoom in');
+    await app.press('Show all');
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
+  });
+
   it('draws one line for each axis', async () => {
     const app = await openSession();
     await app.press('X Y Z', 'radio');

@@ -55,12 +55,7 @@ function SessionContent({ session, markers, onEditMarker, onShareMarkers }: Sess
   if (reader.total === null) return <EntryProblem problem="unreadable" />;
   return (
     <>
-      <SessionChartCard
-        reader={reader}
-        total={reader.total}
-        baselineUt={session.baselineMagnitude}
-        markers={markers}
-      />
+      <SessionChartCard reader={reader} total={reader.total} session={session} markers={markers} />
       <PassActions session={session} />
       <MarkerList
         markers={markers}

@@ -11,7 +11,7 @@ import { SESSION_DETAIL_TEXT } from '@/constants/sessionDetailText';
 import { layout } from '@/design/layout';
 import { COMPONENT_COLORS, SPACING, TYPOGRAPHY } from '@/design/tokens';
 import { FIELD_COMPONENTS } from '@/measurement/Reading';
-import { createSeriesLines, findRowNear, readVisibleSpans } from '@/sessions/chartData';
+import { createSeriesLines, findRowNear } from '@/sessions/chartData';
 import type { Marker } from '@/sessions/markers';
 import type { SessionReader } from '@/sessions/SessionReader';
 import { SERIES_KEYS, type Span } from '@/sessions/Span';
@@ -67,6 +67,7 @@ function CursorValues({ mode, row }: CursorValuesProps) {
 
 interface TimeChartProps extends Pick<CursorValuesProps, 'mode'> {
   readonly reader: SessionReader;
+  readonly spans: readonly Span[];
   readonly fullRangeMs: Interval;
   readonly rangeMs: Interval;
   readonly cursorMs: number;
@@ -78,8 +79,7 @@ interface TimeChartProps extends Pick<CursorValuesProps, 'mode'> {
 }
 
 export function TimeChart(props: TimeChartProps) {
-  const { reader, mode, fullRangeMs, rangeMs, meanUt, markers, onCursorChange } = props;
-  const spans = useMemo(() => readVisibleSpans(reader, rangeMs), [reader, rangeMs]);
+  const { reader, spans, mode, fullRangeMs, rangeMs, meanUt, markers, onCursorChange } = props;
   const series = useMemo(
     () =>
       SERIES_BY_MODE[mode].map((name) => ({

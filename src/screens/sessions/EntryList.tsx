@@ -33,7 +33,7 @@ export function EntryList<Item extends Entry>(props: EntryListProps<Item>) {
           title={emptyText.title}
           message={emptyText.message}
         >
-          <Button label={emptyText.action} onPress={onEmptyAction} style={styles.emptyAction} />
+          <Button label={emptyText.action} onPress={onEmptyAction} />
         </MessageView>
       </ScrollView>
     );
@@ -51,5 +51,4 @@ export function EntryList<Item extends Entry>(props: EntryListProps<Item>) {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, paddingHorizontal: SIZE.screenMargin },
-  emptyAction: { minWidth: 160 },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { HeaderButton } from '@/components/HeaderButton';
 import { COMMON_TEXT } from '@/constants/commonText';
 import { layout } from '@/design/layout';
-import { SIZE } from '@/design/tokens';
+import { SIZE, SPACING } from '@/design/tokens';
 
 import { goBack } from './navigation';
 
@@ -19,8 +19,10 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ center, actions }: ScreenHeaderProps) {
   return (
     <View style={layout.row}>
-      <HeaderButton label={COMMON_TEXT.back} icon={ChevronLeft} onPress={goBack} />
-      <View style={[layout.fill, layout.centered]}>
+      <View style={styles.side}>
+        <HeaderButton label={COMMON_TEXT.back} icon={ChevronLeft} onPress={goBack} />
+      </View>
+      <View style={layout.shrink}>
         {typeof center === 'string' ? (
           <AppText role="heading" variant="section" isCompact numberOfLines={1}>
             {center}
@@ -29,7 +31,7 @@ export function ScreenHeader({ center, actions }: ScreenHeaderProps) {
           center
         )}
       </View>
-      <View style={[layout.row, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -42,4 +44,8 @@ export function LargeTitle({ children }: { readonly children: string }) {
   );
 }
 
-const styles = StyleSheet.create({ actions: { minWidth: SIZE.touchTarget } });
+// The sides share the free width equally, which centres the title whatever they hold.
+const styles = StyleSheet.create({
+  side: { flex: 1, flexDirection: 'row', gap: SPACING.sm, minWidth: SIZE.touchTarget },
+  actions: { justifyContent: 'flex-end' },
+});

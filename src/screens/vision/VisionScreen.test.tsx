@@ -40,6 +40,14 @@ describe('the disc', () => {
     expect(getDisc('color')).toHaveAnimatedStyle({ backgroundColor: 'rgb(37, 144, 244)' });
   });
 
+  it('suggests a lower range until the field has changed visibly', async () => {
+    const app = await openCalibrated();
+    expect(screen.getByText(/lower the range/)).toBeOnTheScreen();
+    setDelta(app.device, (seconds) => 20 * seconds);
+    await app.advance(1000);
+    expect(screen.queryByText(/lower the range/)).toBeNull();
+  });
+
   it('leaves the default range unchanged when its slider moves', async () => {
     const app = await openCalibrated();
     app.adjust('Range', 1);

@@ -5,6 +5,7 @@ import LoaderCircle from 'lucide-react-native/icons/loader-circle';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ControlPanel } from '@/components/ControlPanel';
 import { HeaderButton } from '@/components/HeaderButton';
@@ -16,6 +17,7 @@ import { useOpenData } from '@/screens/shared/navigation';
 import { Screen } from '@/screens/shared/Screen';
 import { ScreenHeader } from '@/screens/shared/ScreenHeader';
 import { SensorGate } from '@/screens/shared/SensorGate';
+import { RANGE_STEPS_UT } from '@/settings/settingsSchema';
 import { useAppStores } from '@/state/AppStoresContext';
 import {
   useFocusedSubscription,
@@ -30,6 +32,8 @@ import { FieldDisc } from './FieldDisc';
 import { useSpokenDelta } from './useSpokenDelta';
 import { VisionControls } from './VisionControls';
 
+const WEAK_FIELD_FRACTION = 0.08;
+
 function BaselineChip() {
   const baseline = useMeasurement(({ baseline, isCalibrating }) =>
     isCalibrating ? null : baseline,
@@ -38,6 +42,21 @@ function BaselineChip() {
   if (hasNoSignal) return <Chip icon={CircleOff} label={MEASUREMENT_TEXT.noSignal} />;
   if (baseline === null) return <Chip icon={LoaderCircle} label={MEASUREMENT_TEXT.calibrating} />;
   return <Chip icon={Check} label={MEASUREMENT_TEXT.describeBaseline(baseline.magnitude)} />;
+}
+
+/** Shows until a change has been large enough to alter the disc visibly. */
+function RangeTip() {
+  const rangeUt = useLiveRangeUt();
+  const isFieldWeak = useMeasurement(
+    ({ baseline, peak, hint }) =>
+      baseline !== null && hint === null && peak < rangeUt * WEAK_FIELD_FRACTION,
+  );
+  if (!isFieldWeak || rangeUt <= RANGE_STEPS_UT[0]) return null;
+  return (
+    <Caption isCompact style={styles.tip}>
+      {VISION_TEXT.rangeTip}
+    </Caption>
+  );
 }
 
 function VisionView() {
@@ -63,6 +82,7 @@ function VisionView() {
       </View>
       <View style={styles.stage}>
         <FieldDisc />
+        <RangeTip />
         <HintBanner />
       </View>
       <ControlPanel>
@@ -91,5 +111,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
+  tip: { textAlign: 'center', marginBottom: -SPACING.xs },
   stage: { flex: 1, minHeight: 140, justifyContent: 'flex-end' },
 });
