@@ -2,13 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { COMMON_TEXT } from '@/constants/commonText';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
-import { RADIUS, SIZE, SPACING } from '@/design/tokens';
+import { MOTION, RADIUS, SIZE, SPACING } from '@/design/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -48,7 +49,14 @@ const TOAST_CONFIG = { info: renderToast, error: renderToast };
 /** Toasts appear below the header, so that they never cover the Back button. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SIZE.touchTarget + SPACING.md} />;
+  const duration = useReducedMotion() ? 0 : MOTION.shortMs;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={insets.top + SIZE.touchTarget + SPACING.md}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,8 +5,8 @@ import { clamp, findMinimum, type Interval } from '@/utils/math';
 import type { SessionReader } from './SessionReader';
 import { getMiddleMs, mergeSpans, SERIES_KEYS, type SeriesName, type Span } from './Span';
 
-/** A chart gets at least this many spans, which bounds one read to 16 times as many rows. */
-const MINIMUM_SPAN_COUNT = 80;
+/** A chart gets at least this many spans, which bounds one read to 8 times as many rows. */
+const MINIMUM_SPAN_COUNT = 90;
 /** A column is then narrower than the 2 pt line on every iPhone. */
 const COLUMN_COUNT = 200;
 /** About ten samples at 100 Hz, and two at 20 Hz. */

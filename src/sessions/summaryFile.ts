@@ -5,9 +5,9 @@ import type { Span } from './Span';
 
 /**
  * The rows per record of each summary level, one file a level. Only full records are written, so
- * the files only ever grow. The top level of a 24-hour, 100 Hz recording has 131 records.
+ * the files only ever grow. The top level of a 24-hour, 100 Hz recording has 263 records.
  */
-export const LEVEL_ROW_COUNTS = [16, 128, 1024, 8192, 65_536] as const;
+export const LEVEL_ROW_COUNTS = [8, 64, 512, 4096, 32_768] as const;
 
 const FORMAT_VERSION = 1;
 const FIELD_NAMES = [

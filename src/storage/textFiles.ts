@@ -2,7 +2,7 @@ import type { FileStorage } from '@/services/FileStorage';
 
 const LINE_FEED = 0x0a;
 /** Small enough that reading and processing one chunk blocks the thread for less than a frame. */
-const CHUNK_BYTE_LENGTH = 128 * 1024;
+const CHUNK_BYTE_LENGTH = 64 * 1024;
 const SEARCH_BYTE_LENGTH = 4096;
 
 /** Whole lines of a file, and their byte range in it. */
