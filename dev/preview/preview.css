@@ -9,7 +9,7 @@
     align-items: center;
     justify-content: center;
     gap: 32px;
-    background: #dbd9e4;
+    background: #dbd9e4 !important;
   }
 
   body > div#root {

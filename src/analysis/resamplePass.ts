@@ -5,7 +5,7 @@ import { findMinimum, type Interval } from '@/utils/math';
 
 export const PASS_POINT_COUNT = 200;
 /** A longer pass is read from the summary's means. */
-const MAXIMUM_RAW_ROW_COUNT = 4800;
+const MAXIMUM_RAW_ROW_COUNT = 3200;
 
 export type ResampledPass =
   | { readonly status: 'ready'; readonly magnitudes: readonly number[] }

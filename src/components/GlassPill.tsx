@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: SIZE.touchTarget / 2,
   },
   bordered: { borderWidth: 1, overflow: 'hidden' },
-  layer: { position: 'absolute', inset: 0 },
+  layer: { position: 'absolute', inset: 0, borderRadius: SIZE.touchTarget / 2 },
 });

@@ -180,7 +180,8 @@ export class Catalog<Item extends Entry> {
     this.store.setState({
       entries: entry === null ? otherEntries : sortNewestFirst([entry, ...otherEntries]),
     });
-    this.writeIndex();
+    // A launch reads an unmeasured entry from its metadata, so the index does not need it.
+    if (entry === null || isMeasured(entry)) this.writeIndex();
   }
 
   private async readIndex(): Promise<Map<string, Item>> {
