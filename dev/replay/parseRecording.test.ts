@@ -43,6 +43,11 @@ describe('parseRecording', () => {
     expect(() => parseRecording(text)).toThrow(message);
   });
 
+  it('ignores empty position columns unless they are required', () => {
+    const [sample] = parseRecording(`${HEADER},x_m,y_m,z_m\n0,1,2,3,,,\n`);
+    expect(sample).toEqual({ timeSeconds: 0, field: { x: 1, y: 2, z: 3 }, position: undefined });
+  });
+
   it('names the position columns if they are required and missing', () => {
     expect(() => parseRecording(`${HEADER}\n`, true)).toThrow('x_m, y_m, z_m');
   });

@@ -38,7 +38,8 @@ export function parseRecording(text: string, requiresPositions = false): Recorde
   const [header = [], ...rows] = data;
 
   const names = header.map((name) => name.trim().toLowerCase());
-  const hasPositions = requiresPositions || POSITION_COLUMNS.every((name) => names.includes(name));
+  const hasValues = (column: string) => rows.some((cells) => cells[names.indexOf(column)]?.trim());
+  const hasPositions = requiresPositions || POSITION_COLUMNS.every(hasValues);
   const columns = hasPositions ? [...FIELD_COLUMNS, ...POSITION_COLUMNS] : FIELD_COLUMNS;
   if (columns.some((column) => names.filter((name) => name === column).length !== 1)) {
     throw new Error(
