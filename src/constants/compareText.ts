@@ -15,7 +15,7 @@ export const COMPARE_TEXT = {
       message: 'The shape is alike, but one pass changes over twice as much as another.',
     },
     'low-correlation': {
-      title: 'The passes don’t line up',
+      title: 'The passes don’t line\u00A0up',
       message: 'A late start is enough to cause this. Trim them below to the same stretch.',
     },
     'no-signal': {
