@@ -129,8 +129,8 @@ export class Scanner {
   }
 
   private openScan(): void {
-    const names = this.catalog.store.getState().entries.map(({ name }) => name);
-    const entry = this.catalog.create(createNumberedName(DEFAULT_NAMES.scanPrefix, names));
+    const name = createNumberedName(DEFAULT_NAMES.scanPrefix, this.catalog.getNames());
+    const entry = this.catalog.create(name);
     const writer = new EntryWriter(this.services, this.catalog, entry, {
       onWriteError: () => this.reportWriteError(),
     });

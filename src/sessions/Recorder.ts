@@ -55,8 +55,7 @@ export class Recorder {
   ) {}
 
   getDefaultName(): string {
-    const names = this.catalog.store.getState().entries.map(({ name }) => name);
-    return createNumberedName(DEFAULT_NAMES.recordingPrefix, names);
+    return createNumberedName(DEFAULT_NAMES.recordingPrefix, this.catalog.getNames());
   }
 
   /** Returns false if the session's files cannot be created. Has no effect while recording. */

@@ -1,6 +1,6 @@
 import { decimate, type Point } from '@/measurement/decimate';
 import { GAP_THRESHOLD_MS } from '@/measurement/Reading';
-import { clamp, findMinimum, type Interval } from '@/utils/math';
+import { clamp, findMinimum, type Interval, isWithin } from '@/utils/math';
 
 import type { SessionReader } from './SessionReader';
 import { getMiddleMs, mergeSpans, SERIES_KEYS, type SeriesName, type Span } from './Span';
@@ -44,8 +44,7 @@ export function readVisibleSpans(reader: SessionReader, rangeMs: Interval): Span
 
 /** Merges the spans whose middle lies in `rangeMs`. Returns `null` if there is none. */
 export function mergeSpansWithin(spans: readonly Span[], rangeMs: Interval): Span | null {
-  const isWithin = (timeMs: number) => timeMs >= rangeMs.min && timeMs <= rangeMs.max;
-  const spansWithin = spans.filter((span) => isWithin(getMiddleMs(span)));
+  const spansWithin = spans.filter((span) => isWithin(getMiddleMs(span), rangeMs));
   return spansWithin.length === 0 ? null : spansWithin.reduce(mergeSpans);
 }
 

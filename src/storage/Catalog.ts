@@ -89,6 +89,10 @@ export class Catalog<Item extends Entry> {
     return this.store.getState().entries.find((entry) => entry.id === id);
   }
 
+  getNames(): string[] {
+    return this.store.getState().entries.map(({ name }) => name);
+  }
+
   /** Adds an entry in the `recording` state. Throws if its metadata cannot be written. */
   create(name: string, fields?: Partial<Item>): Item {
     const { createId, clock } = this.services;

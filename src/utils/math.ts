@@ -7,6 +7,11 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+/** Includes both ends of the interval. */
+export function isWithin(value: number, { min, max }: Interval): boolean {
+  return value >= min && value <= max;
+}
+
 export function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

@@ -29,12 +29,11 @@ interface NewRecordingSheetProps {
 function NewRecordingSheet({ previousPassId, onClose }: NewRecordingSheetProps) {
   const { recorder, sessions, toasts } = useAppStores();
   const previousPass = sessions.getEntry(previousPassId ?? '');
-  const names = sessions.store.getState().entries.map(({ name }) => name);
   return (
     <NameSheet
       title={DATA_TEXT.newRecording}
       fieldLabel={DATA_TEXT.optionalName}
-      initialValue={previousPass ? createNextPassName(previousPass.name, names) : ''}
+      initialValue={previousPass ? createNextPassName(previousPass.name, sessions.getNames()) : ''}
       placeholder={recorder.getDefaultName()}
       isOptional
       submitLabel={DATA_TEXT.confirmStart}

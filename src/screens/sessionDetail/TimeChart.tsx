@@ -21,7 +21,7 @@ import {
   formatMicrotesla,
   formatOffset,
 } from '@/utils/format';
-import { clamp, type Interval } from '@/utils/math';
+import { clamp, type Interval, isWithin } from '@/utils/math';
 
 import { ChartGestures } from './ChartGestures';
 
@@ -88,7 +88,6 @@ export function TimeChart(props: TimeChartProps) {
       })),
     [mode, spans, rangeMs],
   );
-  const isVisible = (timeMs: number) => timeMs >= rangeMs.min && timeMs <= rangeMs.max;
   const cursorMs = clamp(props.cursorMs, rangeMs.min, rangeMs.max);
   const row = findRowNear(reader, spans, cursorMs, meanUt);
   const cursorTime = formatOffset((row?.startMs ?? cursorMs) - fullRangeMs.min, 2);
@@ -119,7 +118,7 @@ export function TimeChart(props: TimeChartProps) {
         xLabels={createTimeLabels(rangeMs, fullRangeMs.min)}
         referenceY={mode === 'magnitude' ? props.baselineUt : null}
         marks={markers
-          .filter(({ timestampMs }) => isVisible(timestampMs))
+          .filter(({ timestampMs }) => isWithin(timestampMs, rangeMs))
           .map(({ timestampMs, number }) => ({ value: timestampMs, text: String(number) }))}
         yUnit={COMMON_TEXT.microtesla}
         cursor={row && { x: row.startMs, yValues }}
